@@ -1,0 +1,44 @@
+// Playwright's launch options for the Chromium that is already installed, so none is downloaded.
+import { statSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const COMMAND_SUFFIX = process.platform === 'win32' ? '.exe' : '';
+
+function isFile(path) {
+  try {
+    return statSync(path).isFile();
+  } catch {
+    return false;
+  }
+}
+
+function findChromium() {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  if (CHROMIUM_PATH) {
+    if (isFile(CHROMIUM_PATH)) return CHROMIUM_PATH;
+    throw new Error(`CHROMIUM_PATH is set to ${CHROMIUM_PATH}, which is not a file.`);
+  }
+
+  const folders = PATH.split(delimiter).filter(Boolean);
+  const found = COMMAND_NAMES.flatMap((name) =>
+    folders.map((folder) => join(folder, name + COMMAND_SUFFIX)),
+  ).find(isFile);
+  if (found) return found;
+  throw new Error(
+    `No Chromium on PATH (looked for ${COMMAND_NAMES.join(', ')}). ` +
+      'Install one, or set CHROMIUM_PATH to the executable of Chromium or Chrome.',
+  );
+}
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  // These stop the browser's own background traffic.
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    '--disable-quic',
+    '--no-first-run',
+  ],
+};
