@@ -1,0 +1,4 @@
+/** Joins the parts that are present: "Today · Riverside". */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
