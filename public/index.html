@@ -27,7 +27,7 @@
         display: flex;
       }
       /* Without the fallback, an unset variable would leave no outline at all. */
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid var(--focus-ring, CanvasText);
       }
     </style>

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radius, size, space } from '@/theme/metrics';
+import { themedStyles } from '@/theme/theme';
+
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props<Value extends string> {
+  label: string;
+  /** Each value's name, in order. */
+  options: Partial<Record<Value, string>>;
+  value: Value;
+  onChange: (value: Value) => void;
+  /** The surface behind the bar. */
+  on?: 'canvas' | 'card';
+}
+
+export function ChoiceBar<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  on = 'card',
+}: Props<Value>): ReactNode {
+  const styles = useStyles();
+  const values = Object.keys(options) as Value[];
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, styles[on]]}>
+      {values.map((option) => (
+        <Tappable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={[
+            styles.option,
+            styles[on],
+            values.length === 2 && styles.half,
+            values.length % 3 === 0 && styles.third,
+            option === value && styles.chosen,
+          ]}
+        >
+          <Text variant="control" tone={option === value ? 'accent' : 'soft'} align="center">
+            {options[option]}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  canvas: { backgroundColor: palette.card, borderColor: palette.card },
+  card: { backgroundColor: palette.canvas, borderColor: palette.canvas },
+  // The inset is a border, so the whole height of the bar takes a tap.
+  option: {
+    flexGrow: 1,
+    minHeight: size.target,
+    minWidth: size.target,
+    paddingHorizontal: space.xs,
+    justifyContent: 'center',
+    borderWidth: space.xs - size.line,
+    borderRadius: radius.control,
+  },
+  half: { minWidth: '49.9%' },
+  third: { minWidth: '33%' },
+  chosen: { backgroundColor: palette.raised },
+}));

@@ -1,0 +1,12 @@
+import { type Context, createContext, useContext } from 'react';
+
+/** A context with no default, and the hook that reads it. */
+export function requiredContext<T>(name: string): [Context<T | undefined>, () => T] {
+  const context = createContext<T | undefined>(undefined);
+  function useValue(): T {
+    const value = useContext(context);
+    if (value === undefined) throw new Error(`${name} is used outside its provider`);
+    return value;
+  }
+  return [context, useValue];
+}
