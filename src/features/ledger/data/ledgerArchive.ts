@@ -1,0 +1,141 @@
+import type { KeyValueStorage } from '@/platform/services';
+
+import { decodePiece, type Piece, PIECE_LENGTH, writeDocument } from './documents';
+import { createPieceStore } from './pieceStore';
+import { parseLedger, type Progress, type UncheckedLedger } from '../logic/parseLedger';
+import type { Ledger } from '../logic/schemas';
+
+const COLLECTIONS = [
+  'settings',
+  'limits',
+  'locations',
+  'adjustments',
+  'sessions',
+  'runningSession',
+] as const satisfies (keyof Ledger)[];
+
+type Assembled = UncheckedLedger & { sessions: object[] };
+
+/** The records that can still be read, beside every stored value exactly as it is. */
+export type Salvage = Assembled & { stored: Record<string, string | null> };
+
+/** The ledger at rest, as one document per collection. Calls must not overlap. */
+export interface LedgerArchive {
+  /** Null when nothing is stored. Throws when something is, and it cannot be trusted. */
+  load: () => Promise<Ledger | null>;
+  save: (ledger: Ledger) => Promise<void>;
+  /** Like `save`, but relies on nothing that is stored. */
+  overwrite: (ledger: Ledger, progress?: Progress) => Promise<void>;
+  erase: () => Promise<void>;
+  isStale: () => Promise<boolean>;
+  salvage: () => Promise<Salvage>;
+}
+
+function recordsOf(ledger: Ledger, collection: keyof Ledger): readonly object[] {
+  const value = ledger[collection] ?? [];
+  return Array.isArray(value) ? value : [value];
+}
+
+function assemble(pieces: { collection: string; records: object[] }[]): Assembled {
+  const all = (name: keyof Ledger): object[] =>
+    ([] as object[]).concat(
+      ...pieces.filter(({ collection }) => collection === name).map(({ records }) => records),
+    );
+  return {
+    settings: all('settings')[0],
+    limits: all('limits')[0],
+    locations: all('locations'),
+    adjustments: all('adjustments'),
+    sessions: all('sessions'),
+    runningSession: all('runningSession')[0],
+  };
+}
+
+export function createLedgerArchive(storage: KeyValueStorage, newId: () => string): LedgerArchive {
+  const store = createPieceStore(storage, newId);
+  let stored = new Map<keyof Ledger, Piece[]>();
+
+  async function write(
+    ledger: Ledger,
+    reusable: typeof stored,
+    progress?: Progress,
+  ): Promise<void> {
+    const written: typeof stored = new Map();
+    await store.write(async (put) => {
+      for (const name of COLLECTIONS) {
+        const report = name === 'sessions' ? progress : undefined;
+        written.set(
+          name,
+          await writeDocument(name, recordsOf(ledger, name), reusable.get(name) ?? [], put, report),
+        );
+      }
+      return Object.fromEntries(
+        [...written].map(([name, pieces]) => [name, pieces.map(({ key }) => key)]),
+      );
+    });
+    stored = written;
+  }
+
+  return {
+    async load() {
+      const contents = await store.readContents();
+      if (!contents) {
+        stored = new Map();
+        await store.tidy();
+        return null;
+      }
+
+      const keys = COLLECTIONS.flatMap((name) => {
+        if (!contents[name]) throw new Error(`The document of ${name} is missing.`);
+        return contents[name];
+      });
+      const pieces = await Promise.all(
+        keys.map(async (key) => {
+          const text = await store.readPiece(key);
+          return { key, isFull: text.length >= PIECE_LENGTH, ...decodePiece(text) };
+        }),
+      );
+      const ledger = await parseLedger(assemble(pieces));
+
+      // A save knows an unchanged piece by the checked records that the app holds.
+      stored = new Map(
+        COLLECTIONS.map((name) => {
+          const checked = recordsOf(ledger, name);
+          let end = 0;
+          const held = pieces
+            .filter(({ collection }) => collection === name)
+            .map(({ key, isFull, records }) => ({
+              key,
+              isFull,
+              records: checked.slice(end, (end += records.length)),
+            }));
+          return [name, held];
+        }),
+      );
+      await store.tidy();
+      return ledger;
+    },
+
+    save: (ledger) => write(ledger, stored),
+    overwrite: (ledger, progress) => write(ledger, new Map(), progress),
+
+    async erase() {
+      await store.erase();
+      stored = new Map();
+    },
+
+    isStale: store.isStale,
+
+    async salvage() {
+      const values = await store.dump();
+      const readable = Object.values(values).flatMap((text) => {
+        try {
+          return [decodePiece(text ?? '')];
+        } catch {
+          return [];
+        }
+      });
+      return { ...assemble(readable), stored: values };
+    },
+  };
+}

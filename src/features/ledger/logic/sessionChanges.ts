@@ -1,0 +1,95 @@
+import { type Stamp, upsert } from './changes';
+import { findLocationNamed } from './locations';
+import { type Ledger, locationSchema } from './schemas';
+import {
+  type FinishedDetails,
+  runningSessionSchema,
+  sessionSchema,
+  type StartedDetails,
+} from './sessionSchemas';
+
+/** A session as the player entered it. An empty location name means none. */
+export interface Entered<Details> {
+  id: string;
+  locationName: string;
+  details: Details;
+}
+
+function findOrAddLocation(
+  { locations }: Ledger,
+  { locationName: name, details: { venueMode } }: Entered<StartedDetails>,
+  stamp: Stamp,
+): { locations: Ledger['locations']; locationId: string | null } {
+  if (name.trim() === '') return { locations, locationId: null };
+  const known = findLocationNamed(locations, name);
+  if (known) return { locations, locationId: known.id };
+  const added = locationSchema.parse({ id: stamp.newId(), name, venueMode, createdAt: stamp.at });
+  return { locations: [...locations, added], locationId: added.id };
+}
+
+/** Adds or edits a session. Saving under the running session's id cashes that one out. */
+export function saveSession(
+  ledger: Ledger,
+  entered: Entered<FinishedDetails>,
+  stamp: Stamp,
+): Ledger {
+  const { id, details } = entered;
+  const { locations, locationId } = findOrAddLocation(ledger, entered, stamp);
+  const createdAt = ledger.sessions.find((session) => session.id === id)?.createdAt ?? stamp.at;
+  const session = sessionSchema.parse({
+    ...details,
+    id,
+    locationId,
+    createdAt,
+    updatedAt: stamp.at,
+  });
+  return {
+    ...ledger,
+    locations,
+    sessions: upsert(ledger.sessions, session),
+    runningSession: discardRunningSession(ledger, id).runningSession,
+  };
+}
+
+export function deleteSession(ledger: Ledger, id: string): Ledger {
+  return { ...ledger, sessions: ledger.sessions.filter((session) => session.id !== id) };
+}
+
+/** Starts a session, or corrects the one that is running. */
+export function saveRunningSession(
+  ledger: Ledger,
+  entered: Entered<StartedDetails>,
+  stamp: Stamp,
+): Ledger {
+  const { id, details } = entered;
+  const before = ledger.runningSession;
+  if (before && before.id !== id) throw new Error('Another session is already running');
+  if (ledger.sessions.some((session) => session.id === id))
+    throw new Error('That session is already cashed out');
+
+  const { locations, locationId } = findOrAddLocation(ledger, entered, stamp);
+  const hasRebought = before && before.firstBuyInMinor !== before.buyInMinor;
+  const runningSession = runningSessionSchema.parse({
+    ...details,
+    id,
+    locationId,
+    firstBuyInMinor: hasRebought ? before.firstBuyInMinor : details.buyInMinor,
+    createdAt: before?.createdAt ?? stamp.at,
+    updatedAt: stamp.at,
+  });
+  return { ...ledger, locations, runningSession };
+}
+
+export function rebuy(ledger: Ledger, amountMinor: number, stamp: Stamp): Ledger {
+  const running = ledger.runningSession;
+  if (!running) throw new Error('No session is running');
+  const buyInMinor = running.buyInMinor + amountMinor;
+  return {
+    ...ledger,
+    runningSession: runningSessionSchema.parse({ ...running, buyInMinor, updatedAt: stamp.at }),
+  };
+}
+
+export function discardRunningSession(ledger: Ledger, id: string): Ledger {
+  return ledger.runningSession?.id === id ? { ...ledger, runningSession: null } : ledger;
+}
