@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Confirm } from '@/components/Confirm';
+import { layout } from '@/components/layout';
+import { Aside, Text } from '@/components/Text';
+import { useFormats } from '@/hooks/useFormats';
+
+import { LimitBar } from './LimitBar';
+import type { Standing } from '../logic/evaluateLimits';
+import { describeBreach } from '../logic/wording';
+
+interface Props {
+  breaches: Standing[];
+  onSave: () => void;
+  onGoBack: () => void;
+}
+
+export function BreachDialog({ breaches, onSave, onGoBack }: Props): ReactNode {
+  const formats = useFormats();
+  const { amount } = formats.money;
+  return (
+    <Confirm
+      title={breaches.length > 1 ? 'Over your limits' : 'Over your limit'}
+      alertTone="loss"
+      confirmLabel="Save anyway"
+      dismissLabel="Go back"
+      onConfirm={onSave}
+      onDismiss={onGoBack}
+    >
+      {breaches.map((standing) => (
+        <View key={standing.kind} style={layout.tightStack}>
+          <Text variant="amount">{describeBreach(standing, formats)}</Text>
+          {standing.kind === 'stopLoss' ? (
+            <Aside tone="loss">{`Balance ${amount(standing.used)}, floor ${amount(standing.allowed)}`}</Aside>
+          ) : (
+            <LimitBar standing={standing} />
+          )}
+        </View>
+      ))}
+      <Aside>Saving keeps your record true. This may be a good moment to stop for today.</Aside>
+    </Confirm>
+  );
+}

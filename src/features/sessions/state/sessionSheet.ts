@@ -1,0 +1,6 @@
+import { requiredContext } from '@/hooks/requiredContext';
+
+import type { SheetTask } from '../logic/sheetTask';
+
+export const [SessionSheetContext, useOpenSessionSheet] =
+  requiredContext<(task: SheetTask) => void>('Session sheet');

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+
+import type { IconName } from '@/components/Icon';
+import { RecordRow } from '@/components/RecordRow';
+import { gameTitle, VENUE_NAMES } from '@/features/ledger/logic/games';
+import { locationNameOf } from '@/features/ledger/logic/locations';
+import type { Session } from '@/features/ledger/logic/sessionSchemas';
+import type { Play } from '@/features/ledger/logic/timeline';
+import { useLedger } from '@/features/ledger/state/useLedger';
+import { useToday } from '@/hooks/clock';
+import { useFormats } from '@/hooks/useFormats';
+import { dotted } from '@/text/dotted';
+import { toneOfResult } from '@/theme/palettes';
+import { formatDuration } from '@/time/duration';
+
+import { describeFinish } from '../logic/describe';
+
+const ICONS: Record<NonNullable<Session['pokerType'] | Session['casinoGame']>, IconName> = {
+  cash: 'cash-outline',
+  tournament: 'trophy-outline',
+  blackjack: 'copy-outline',
+  slots: 'apps-outline',
+  roulette: 'disc-outline',
+  baccarat: 'diamond-outline',
+  craps: 'dice-outline',
+  other: 'dice-outline',
+};
+
+export const SessionRow = memo(function SessionRow({ play }: { play: Play }): ReactNode {
+  const navigation = useNavigation();
+  const { money, numbers, dates } = useFormats();
+  const { session } = play;
+  const location = useLedger(({ locations }) => locationNameOf(locations, session.locationId));
+  const when = dates.span(play.startMs, play.endMs, useToday());
+  return (
+    <RecordRow
+      icon={ICONS[session.pokerType ?? session.casinoGame ?? 'other']}
+      title={gameTitle(session)}
+      detail={dotted(
+        when,
+        describeFinish(session, numbers) ?? location ?? VENUE_NAMES[session.venueMode],
+      )}
+      amount={money.result(play.resultMinor)}
+      amountTone={toneOfResult(play.resultMinor)}
+      underAmount={formatDuration(play.durationMs)}
+      onPress={() => navigation.navigate('Session', { id: session.id })}
+    />
+  );
+});

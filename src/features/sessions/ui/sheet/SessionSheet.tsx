@@ -1,0 +1,98 @@
+import { memo, type ReactNode, useRef, useState } from 'react';
+
+import { FormSheet } from '@/components/form/FormSheet';
+import { TextField } from '@/components/form/TextField';
+import { useCheckedForm } from '@/components/form/useCheckedForm';
+import type { SheetHandle } from '@/components/Sheet';
+import type { Ledger } from '@/features/ledger/logic/schemas';
+import { useLedgerStore } from '@/features/ledger/state/useLedger';
+import { BreachDialog } from '@/features/limits/ui/BreachDialog';
+import { useFormats } from '@/hooks/useFormats';
+import { useServices } from '@/hooks/useServices';
+
+import { sessionFormSchema } from '../../logic/sessionForm';
+import { initialValuesFor, type SheetTask } from '../../logic/sheetTask';
+import { RemoveSessionButton } from '../RemoveSessionButton';
+import { AmountFields } from './AmountFields';
+import type { SessionForm } from './form';
+import { GameFields } from './GameFields';
+import { PlaceFields } from './PlaceFields';
+import { PlayingNowPill } from './PlayingNowPill';
+import { SaveBar } from './SaveBar';
+import { TimeFields } from './TimeFields';
+import { useSessionSave } from './useSessionSave';
+import { UsualGames } from './UsualGames';
+
+const TITLES = {
+  new: 'New session',
+  edit: 'Edit session',
+  correct: 'Running session',
+  cashOut: 'Cash out',
+};
+
+interface FieldsProps {
+  form: SessionForm;
+  task: SheetTask;
+  ledger: Ledger;
+}
+
+const Fields = memo(function Fields({ form, task, ledger }: FieldsProps): ReactNode {
+  return (
+    <>
+      {task.kind === 'new' && <UsualGames form={form} ledger={ledger} />}
+      <AmountFields form={form} task={task} />
+      <TimeFields form={form} task={task} />
+      <GameFields form={form} ledger={ledger} />
+      <PlaceFields form={form} ledger={ledger} />
+      <TextField form={form} name="notes" label="Notes" placeholder="Optional" multiline />
+    </>
+  );
+});
+
+export function SessionSheet({
+  task,
+  onClosed,
+}: {
+  task: SheetTask;
+  onClosed: () => void;
+}): ReactNode {
+  const { money } = useFormats();
+  const { now } = useServices();
+  // As it was on opening, so that the chips do not reshuffle under a sheet that is closing.
+  const [ledger] = useState(useLedgerStore().current);
+  const sheet = useRef<SheetHandle>(null);
+
+  const form = useCheckedForm(
+    () => initialValuesFor(task, ledger, money, now()),
+    () => sessionFormSchema(money, now()),
+  );
+  const close: SheetHandle['close'] = (toast) => sheet.current?.close(toast);
+  const { write, submit, question } = useSessionSave(form, task, close);
+
+  function focusFirstEmptyAmount(): void {
+    const { buyIn, cashOut, isRunning } = form.getValues();
+    if (buyIn === '') form.setFocus('buyIn');
+    else if (cashOut === '' && !isRunning) form.setFocus('cashOut');
+  }
+
+  return (
+    <FormSheet
+      ref={sheet}
+      isTall
+      title={TITLES[task.kind]}
+      besideTitle={task.kind === 'new' && !ledger.runningSession && <PlayingNowPill form={form} />}
+      form={form}
+      write={write}
+      onSubmit={submit}
+      onReady={focusFirstEmptyAmount}
+      onClosed={onClosed}
+      footer={
+        <SaveBar form={form} task={task} ledger={ledger} isBusy={write.isBusy} onSave={submit} />
+      }
+      dialog={question && <BreachDialog {...question} />}
+    >
+      <Fields form={form} task={task} ledger={ledger} />
+      {task.record && <RemoveSessionButton record={task.record} onRemoved={close} />}
+    </FormSheet>
+  );
+}

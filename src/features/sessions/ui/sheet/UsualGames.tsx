@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Pill, PillStrip } from '@/components/Pill';
+import type { Ledger } from '@/features/ledger/logic/schemas';
+import { useFormats } from '@/hooks/useFormats';
+import { useContentWidth } from '@/theme/theme';
+
+import { fill, type SessionForm } from './form';
+import { tableKey, usualGamesOf } from '../../logic/usualGames';
+
+// Leaves most of the second chip in reach without scrolling.
+const WIDEST_SHARE = 0.66;
+
+export function UsualGames({ form, ledger }: { form: SessionForm; ledger: Ledger }): ReactNode {
+  const { money } = useFormats();
+  const width = useContentWidth();
+  const chosenKey = useWatch({ control: form.control, compute: tableKey });
+  const games = usualGamesOf(ledger);
+  if (games.length === 0) return null;
+  return (
+    <PillStrip>
+      {games.map(({ key, label, table, buyInMinor }) => (
+        <Pill
+          key={key}
+          label={label}
+          isOn={key === chosenKey}
+          style={{ maxWidth: games.length > 1 ? width * WIDEST_SHARE : width }}
+          onPress={() =>
+            key !== chosenKey && fill(form, { ...table, buyIn: money.editable(buyInMinor) })
+          }
+        />
+      ))}
+    </PillStrip>
+  );
+}
