@@ -1,0 +1,25 @@
+// The demo: the real app on storage in memory, filled with sample play. A reload starts afresh.
+
+import { App } from '@/App';
+import { createLedgerStore } from '@/features/ledger/state/ledgerStore';
+import { createDeviceServices } from '@/platform/deviceServices';
+import { noOtherTabs } from '@/platform/otherTabs';
+import { registerRootComponent } from 'expo';
+import { createElement, type ReactNode, Suspense, use } from 'react';
+
+import { sampleLedger } from './sampleLedger';
+import { MemoryStorage } from '../test/memoryStorage';
+
+const services = {
+  ...createDeviceServices(),
+  storage: new MemoryStorage(),
+  otherTabs: noOtherTabs,
+};
+const filling = createLedgerStore(services).replace(sampleLedger({ nowMs: services.now() }));
+
+function Demo(): ReactNode {
+  use(filling);
+  return createElement(App, { services });
+}
+
+registerRootComponent(() => createElement(Suspense, null, createElement(Demo)));
