@@ -10,8 +10,9 @@ import { describe, it } from 'node:test';
 const require = createRequire(import.meta.url);
 const { default: plist } = require('@expo/plist');
 const { AndroidConfig, XML } = require('expo/config-plugins');
-const { version, dependencies } = require('../package.json');
+
 const { expo: appConfig } = require('../app.json');
+const { version, dependencies } = require('../package.json');
 
 const ROOT = join(import.meta.dirname, '..');
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];

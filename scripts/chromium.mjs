@@ -14,13 +14,13 @@ function isFile(path) {
 }
 
 function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (isFile(CHROMIUM_PATH)) return CHROMIUM_PATH;
-    throw new Error(`CHROMIUM_PATH is set to ${CHROMIUM_PATH}, which is not a file.`);
+  const chosen = process.env.CHROMIUM_PATH;
+  if (chosen) {
+    if (isFile(chosen)) return chosen;
+    throw new Error(`CHROMIUM_PATH is set to ${chosen}, which is not a file.`);
   }
 
-  const folders = PATH.split(delimiter).filter(Boolean);
+  const folders = (process.env.PATH ?? '').split(delimiter).filter(Boolean);
   const found = COMMAND_NAMES.flatMap((name) =>
     folders.map((folder) => join(folder, name + COMMAND_SUFFIX)),
   ).find(isFile);
@@ -41,4 +41,13 @@ export const launchOptions = {
     '--disable-quic',
     '--no-first-run',
   ],
+};
+
+/** The touch screen that tests, screenshots and the benchmark all use. */
+export const phone = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-US',
+  timezoneId: 'America/New_York',
 };
