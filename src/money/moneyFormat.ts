@@ -56,7 +56,9 @@ export function createMoneyFormat(locale: string, currency: string, digits: numb
     .replace(/[\u061c\u200e\u200f]/g, '')
     .split(/\d+/);
   const symbol = prefix.trim() || suffix.trim();
-  const bareSymbol = /\p{Sc}/u.exec(symbol)?.[0];
+  // People type $ or € even where their device writes USD, US$ or EUR.
+  const inEnglish = new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(0);
+  const bareSymbol = /\p{Sc}/u.exec(inEnglish)?.[0];
   const currencySigns = [currency, symbol, bareSymbol, WRITTEN_SIGNS[currency]].flatMap(
     (sign) => sign || [],
   );

@@ -5,7 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useEffect, useMemo } from 'react';
 
 import { AdjustmentsScreen } from '@/features/adjustments/ui/AdjustmentsScreen';
 import { FilterProvider } from '@/features/filters/state/filterStore';
@@ -16,7 +16,7 @@ import { LocationsScreen } from '@/features/settings/ui/LocationsScreen';
 import { palettes } from '@/theme/palettes';
 import { useScheme } from '@/theme/theme';
 
-import { linking, type StackRoutes } from './routes';
+import { forgetPlace, linking, type StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -37,6 +37,7 @@ export const Screens = memo(function Screens(): ReactNode {
     }),
     [scheme],
   );
+  useEffect(() => forgetPlace, []);
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={PAGE_TITLE}>
       <FilterProvider>

@@ -29,6 +29,11 @@ declare global {
   }
 }
 
+/** After an erase or a crash, the next ledger must open on the Dashboard and not at the old address. */
+export function forgetPlace(): void {
+  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
+}
+
 /** Gives a browser Back and reload. The place is in the query, so any static host can serve it. */
 export const linking: LinkingOptions<StackRoutes> = {
   enabled: Platform.OS === 'web',

@@ -11,6 +11,7 @@ export const PIECE_LENGTH = 64 * 1024;
 /** A stored run of one collection's records. */
 export interface Piece {
   key: string;
+  collection: string;
   records: readonly object[];
   isFull: boolean;
 }
@@ -38,6 +39,37 @@ export function decodePiece(text: string): { collection: string; records: object
     return record;
   });
   return { collection, records };
+}
+
+export async function readDocument(
+  collection: string,
+  keys: string[] | undefined,
+  readPiece: (key: string) => Promise<string>,
+): Promise<Piece[]> {
+  if (!keys) throw new Error(`The document of ${collection} is missing.`);
+  return Promise.all(
+    keys.map(async (key) => {
+      const text = await readPiece(key);
+      const piece = decodePiece(text);
+      if (piece.collection !== collection)
+        throw new Error(`A part of ${collection} is mislabelled.`);
+      return { ...piece, key, isFull: text.length >= PIECE_LENGTH };
+    }),
+  );
+}
+
+/** Swaps in the records that the app holds, by which a save knows an unchanged piece. */
+export function withCheckedRecords(pieces: Piece[], checked: readonly object[]): Piece[] {
+  let end = 0;
+  return pieces.map((piece) => {
+    const records = checked.slice(end, (end += piece.records.length));
+    // The schemas drop unknown fields. That suits a backup, but here the next save would lose them.
+    const dropped = Object.keys(piece.records[0] ?? {}).find(
+      (field) => !(field in (records[0] ?? {})),
+    );
+    if (dropped) throw new Error(`${piece.collection}: has an unknown field, ${dropped}`);
+    return { ...piece, records };
+  });
 }
 
 /** Sorts records into stored pieces that still hold, and runs that must be written. */
@@ -105,7 +137,12 @@ export async function writeDocument(
     }
     for (let written = 0; written < part.length;) {
       const { records: held, text } = cutPiece(collection, part, written);
-      pieces.push({ key: await put(text), records: held, isFull: text.length >= PIECE_LENGTH });
+      pieces.push({
+        key: await put(text),
+        collection,
+        records: held,
+        isFull: text.length >= PIECE_LENGTH,
+      });
       written += held.length;
       await progress?.(written / records.length);
     }

@@ -1,6 +1,12 @@
 import type { KeyValueStorage } from '@/platform/services';
 
-import { decodePiece, type Piece, PIECE_LENGTH, writeDocument } from './documents';
+import {
+  decodePiece,
+  type Piece,
+  readDocument,
+  withCheckedRecords,
+  writeDocument,
+} from './documents';
 import { createPieceStore } from './pieceStore';
 import { parseLedger, type Progress, type UncheckedLedger } from '../logic/parseLedger';
 import type { Ledger } from '../logic/schemas';
@@ -36,7 +42,7 @@ function recordsOf(ledger: Ledger, collection: keyof Ledger): readonly object[] 
   return Array.isArray(value) ? value : [value];
 }
 
-function assemble(pieces: { collection: string; records: object[] }[]): Assembled {
+function assemble(pieces: Pick<Piece, 'collection' | 'records'>[]): Assembled {
   const all = (name: keyof Ledger): object[] =>
     ([] as object[]).concat(
       ...pieces.filter(({ collection }) => collection === name).map(({ records }) => records),
@@ -85,32 +91,18 @@ export function createLedgerArchive(storage: KeyValueStorage, newId: () => strin
         return null;
       }
 
-      const keys = COLLECTIONS.flatMap((name) => {
-        if (!contents[name]) throw new Error(`The document of ${name} is missing.`);
-        return contents[name];
-      });
-      const pieces = await Promise.all(
-        keys.map(async (key) => {
-          const text = await store.readPiece(key);
-          return { key, isFull: text.length >= PIECE_LENGTH, ...decodePiece(text) };
-        }),
+      const documents = await Promise.all(
+        COLLECTIONS.map(async (name) => ({
+          name,
+          pieces: await readDocument(name, contents[name], store.readPiece),
+        })),
       );
-      const ledger = await parseLedger(assemble(pieces));
-
-      // A save knows an unchanged piece by the checked records that the app holds.
+      const ledger = await parseLedger(assemble(documents.flatMap(({ pieces }) => pieces)));
       stored = new Map(
-        COLLECTIONS.map((name) => {
-          const checked = recordsOf(ledger, name);
-          let end = 0;
-          const held = pieces
-            .filter(({ collection }) => collection === name)
-            .map(({ key, isFull, records }) => ({
-              key,
-              isFull,
-              records: checked.slice(end, (end += records.length)),
-            }));
-          return [name, held];
-        }),
+        documents.map(({ name, pieces }) => [
+          name,
+          withCheckedRecords(pieces, recordsOf(ledger, name)),
+        ]),
       );
       await store.tidy();
       return ledger;

@@ -51,8 +51,8 @@ const finished = started.extend({
 });
 const recordFields = { id, locationId: orNull(id), createdAt: instant, updatedAt: instant };
 
-// Zod hands its own fresh copy to the two functions below. Changing that in place saves a second
-// copy of every session at launch.
+// The two functions below change their argument, so it must be a fresh copy, as zod's is. That
+// saves a second copy of every session at launch.
 
 export function clearUnusedGameFields<T extends Game>(record: T): T {
   if (record.category === 'poker') record.casinoGame = null;
@@ -63,7 +63,9 @@ export function clearUnusedGameFields<T extends Game>(record: T): T {
   return record;
 }
 
-function clearUnusedFields<T extends z.output<typeof finished>>(record: T): T {
+export function clearUnusedFields<T extends Game & Record<'finishPosition' | 'fieldSize', unknown>>(
+  record: T,
+): T {
   if (clearUnusedGameFields(record).pokerType !== 'tournament') {
     record.finishPosition = record.fieldSize = null;
   }

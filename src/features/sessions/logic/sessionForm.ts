@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { checkAs, complainTo, shortName } from '@/features/ledger/logic/fieldSchemas';
 import {
+  clearUnusedFields,
   type FinishedDetails,
   finishedDetailsSchema,
   futureStartProblem,
@@ -55,7 +56,13 @@ export function sessionFormSchema(
     const startProblem = futureStartProblem(values.startAt, nowMs);
     if (startProblem) complainTo(context)('startAt', startProblem);
 
-    const started = { ...values, buyInMinor: readAmount(values.buyIn, 'buyIn', money, context) };
+    // Cleared first, since an error in a field that is no longer shown could never be mended.
+    const started = clearUnusedFields({
+      ...values,
+      buyInMinor: readAmount(values.buyIn, 'buyIn', money, context),
+      finishPosition: readCount(values.finishPosition),
+      fieldSize: readCount(values.fieldSize),
+    });
     if (values.isRunning) {
       return {
         isRunning: true,
@@ -66,8 +73,6 @@ export function sessionFormSchema(
     const finished = {
       ...started,
       cashOutMinor: readAmount(values.cashOut, 'cashOut', money, context),
-      finishPosition: readCount(values.finishPosition),
-      fieldSize: readCount(values.fieldSize),
     };
     return {
       isRunning: false,
