@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 
 import { radius, size, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -16,6 +16,9 @@ interface Props<Value extends string> {
   /** The surface behind the bar. */
   on?: 'canvas' | 'card';
 }
+
+// By the number of options: six make two even rows.
+const EVEN_WIDTHS: Record<number, DimensionValue> = { 2: '49.9%', 3: '30%', 6: '33%' };
 
 export function ChoiceBar<Value extends string>({
   label,
@@ -37,8 +40,7 @@ export function ChoiceBar<Value extends string>({
           style={[
             styles.option,
             styles[on],
-            values.length === 2 && styles.half,
-            values.length % 3 === 0 && styles.third,
+            { minWidth: EVEN_WIDTHS[values.length] ?? size.target },
             option === value && styles.chosen,
           ]}
         >
@@ -59,13 +61,12 @@ const useStyles = themedStyles((palette) => ({
   option: {
     flexGrow: 1,
     minHeight: size.target,
-    minWidth: size.target,
+
     paddingHorizontal: space.xs,
     justifyContent: 'center',
     borderWidth: space.xs - size.line,
     borderRadius: radius.control,
   },
-  half: { minWidth: '49.9%' },
-  third: { minWidth: '33%' },
+
   chosen: { backgroundColor: palette.raised },
 }));

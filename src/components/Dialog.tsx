@@ -6,6 +6,7 @@ import { radius, size, space } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { themedStyles } from '@/theme/theme';
 
+import { hideCoveredModals } from './browserModals';
 import { IconTile } from './Icon';
 import { Text } from './Text';
 
@@ -51,6 +52,7 @@ export function Dialog({
           />
         )}
         <View
+          ref={hideCoveredModals}
           style={[styles.box, { marginTop: top + space.edge, marginBottom: bottom + space.edge }]}
         >
           <ScrollView

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { motion, radius, size } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { themedStyles, usePalette } from '@/theme/theme';
@@ -19,17 +20,28 @@ function useFill(tone: Tone): ViewStyle[] {
   return [useStyles().fill, { backgroundColor: usePalette()[tone] }];
 }
 
-/** A bar that glides to its value. Reanimated skips the glide under Reduce Motion. */
+function StillFill({ fraction, tone }: Props): ReactNode {
+  return <View style={[useFill(tone), { width: `${percentOf(fraction)}%` }]} />;
+}
+
+/** Reanimated skips the glide under Reduce Motion. */
+function GlidingFill({ fraction, tone }: Props): ReactNode {
+  const percent = percentOf(fraction);
+  const width = useAnimatedStyle(() => ({
+    width: withTiming(`${percent}%` as const, { duration: motion.calmMs }),
+  }));
+  return <Animated.View style={[useFill(tone), width]} />;
+}
+
+/** A bar that glides to each new value. */
 export function Meter({
   fraction,
   tone,
   label,
   reading,
 }: Props & { label: string; reading?: string }): ReactNode {
-  const percent = percentOf(fraction);
-  const width = useAnimatedStyle(() => ({
-    width: withTiming(`${percent}%` as const, { duration: motion.calmMs }),
-  }));
+  // The first frame has nothing to animate, so launch need not wait for Reanimated to load.
+  const Fill = useAfterPaint(true) ? GlidingFill : StillFill;
   return (
     <View
       accessible
@@ -37,11 +49,11 @@ export function Meter({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.floor(percent)}
+      aria-valuenow={Math.floor(percentOf(fraction))}
       aria-valuetext={reading}
       style={useStyles().track}
     >
-      <Animated.View style={[useFill(tone), width]} />
+      <Fill fraction={fraction} tone={tone} />
     </View>
   );
 }
@@ -51,7 +63,7 @@ export function ShareBar({ fraction, tone }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.track, styles.thin]}>
-      <View style={[useFill(tone), { width: `${percentOf(fraction)}%` }]} />
+      <StillFill fraction={fraction} tone={tone} />
     </View>
   );
 }

@@ -55,6 +55,8 @@ export function PageScroll({
     <ScrollView
       ref={scroller}
       showsVerticalScrollIndicator={false}
+      // Dialogs are mounted inside, and their first tap would otherwise only close the keyboard.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[page.margins, layout.stack]}
     >
       {children}

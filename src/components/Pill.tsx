@@ -14,6 +14,7 @@ interface Props extends Pick<TappableProps, 'onPress' | 'aria-label' | 'style'> 
   isOn?: boolean;
   icon?: IconName;
   opensMenu?: boolean;
+  mostLines?: number;
 }
 
 function stateProps(role: Props['role'], isOn: boolean | undefined): Partial<TappableProps> {
@@ -27,6 +28,7 @@ export function Pill({
   isOn,
   icon,
   opensMenu,
+  mostLines,
   style,
   ...props
 }: Props): ReactNode {
@@ -39,10 +41,10 @@ export function Pill({
       {...(!opensMenu && stateProps(role, isOn))}
       role={role}
       keepsFocus={!opensMenu}
-      style={[styles.pill, isOn && styles.on, style]}
+      style={[styles.pill, opensMenu && styles.menu, isOn && styles.on, style]}
     >
       {leadingIcon && <Icon name={leadingIcon} tone={tone} scale="smallIcon" />}
-      <Text variant="control" tone={tone} numberOfLines={2}>
+      <Text variant="control" tone={tone} numberOfLines={mostLines}>
         {label}
       </Text>
       {opensMenu && <Icon name="chevron-down" tone={tone} scale="smallIcon" />}
@@ -76,11 +78,13 @@ const useStyles = themedStyles((palette) => ({
     minWidth: size.target,
     maxWidth: '100%',
     paddingHorizontal: space.md,
+    paddingVertical: space.hair,
     borderRadius: size.target / 2,
     borderWidth: size.line,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
+  menu: { paddingRight: space.sm },
   on: { borderColor: palette.accent, backgroundColor: palette.accentWash },
   strip: { flexGrow: 0, marginHorizontal: -space.edge },
   stripContent: { gap: space.sm, paddingHorizontal: space.edge },

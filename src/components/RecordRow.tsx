@@ -39,7 +39,7 @@ export function RecordRow({
       <View style={layout.lines}>
         <View style={layout.spread}>
           <Text variant="heading">{title}</Text>
-          <Text variant="amount" tone={amountTone}>
+          <Text variant="amount" tone={amountTone} style={layout.toEnd}>
             {amount}
           </Text>
         </View>

@@ -15,6 +15,7 @@ import { useUnloadGuard } from '@/hooks/useUnloadGuard';
 import { motion, radius, size, space } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/theme';
 
+import { nameModal } from './browserModals';
 import { IconButton } from './Button';
 import { ConfirmDiscard } from './Confirm';
 import { layout } from './layout';
@@ -101,7 +102,10 @@ export function Sheet({
         if (partingToast.current) showToast(partingToast.current);
       }}
     >
-      <View style={[styles.content, phase === 'closing' && styles.inert]}>
+      <View
+        ref={(content) => nameModal(content, `${title} sheet`)}
+        style={[styles.content, phase === 'closing' && styles.inert]}
+      >
         <View style={styles.header}>
           <View style={[layout.fill, layout.spread]}>
             <Text role="heading" variant="subtitle">

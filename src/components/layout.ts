@@ -32,6 +32,7 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
+  toEnd: { marginLeft: 'auto' },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: size.halfRow },
 });

@@ -6,7 +6,7 @@ export function useAfterPaint<T>(value: T): T | undefined {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => startTransition(() => setPainted(value)));
+      timer = setTimeout(() => startTransition(() => setPainted(() => value)));
     });
     return () => {
       cancelAnimationFrame(frame);

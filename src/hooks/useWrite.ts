@@ -1,6 +1,7 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 export interface Write {
+  /** True once a task has run long enough to be noticed. */
   isBusy: boolean;
   hasFailed: boolean;
   /** Resolves to whether the task succeeded. A second tap while one runs does nothing. */
@@ -9,31 +10,31 @@ export interface Write {
   reset: () => void;
 }
 
+// Most writes finish sooner, and drawing a busy state would only delay them.
+const NOTICEABLE_MS = 150;
+
 export function useWrite(): Write {
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
-  // State would still read as idle to a tap that arrives before the next render.
   const isRunning = useRef(false);
+  const reset = (): void => setStatus('idle');
 
-  const attempt = useCallback<Write['attempt']>(async (task) => {
+  async function attempt(task: () => Promise<unknown>): Promise<boolean> {
     if (isRunning.current) return false;
     isRunning.current = true;
-    setStatus('busy');
+    reset();
+    const timer = setTimeout(() => setStatus('busy'), NOTICEABLE_MS);
     try {
       await task();
-      setStatus('idle');
+      reset();
       return true;
     } catch {
       setStatus('failed');
       return false;
     } finally {
+      clearTimeout(timer);
       isRunning.current = false;
     }
-  }, []);
+  }
 
-  return {
-    isBusy: status === 'busy',
-    hasFailed: status === 'failed',
-    attempt,
-    reset: () => setStatus('idle'),
-  };
+  return { isBusy: status === 'busy', hasFailed: status === 'failed', attempt, reset };
 }

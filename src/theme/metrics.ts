@@ -21,6 +21,7 @@ export const size = {
   notesBox: 88,
   /** Two of these fit side by side on the narrowest phone; with less room they stack. */
   halfRow: 112,
+  narrowContent: 300,
   column: 480,
 } as const;
 

@@ -30,8 +30,11 @@ export interface DateFormat {
   span: (startMs: number, endMs: number, nowMs: number) => string;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
 const A_SUNDAY_UTC = Date.UTC(2023, 0, 1);
+
+function unbroken(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
 
 function dayNumber(instantMs: number): number {
   return Math.floor(wallClockAsUtc(instantMs) / DAY_MS);
@@ -58,10 +61,12 @@ export function createDateFormat(locale: string): DateFormat {
       calendar: 'gregory',
     }));
 
-  const as: DateFormat['as'] = (style, instantMs) =>
-    formatter(style).format(wallClockAsUtc(instantMs));
+  const as: DateFormat['as'] = (style, instantMs) => {
+    const text = formatter(style).format(wallClockAsUtc(instantMs));
+    return style === 'time' ? unbroken(text) : text;
+  };
   const shortDay: DateFormat['shortDay'] = (instantMs, nowMs) =>
-    as(sameYear(instantMs, nowMs) ? 'dayMonth' : 'date', instantMs).replace(/ /g, NO_BREAK_SPACE);
+    unbroken(as(sameYear(instantMs, nowMs) ? 'dayMonth' : 'date', instantMs));
   const day: DateFormat['day'] = (instantMs, nowMs) =>
     nearbyDay(instantMs, nowMs) ??
     as(sameYear(instantMs, nowMs) ? 'weekdayDayMonth' : 'date', instantMs);

@@ -21,7 +21,10 @@ interface Props {
 export function TroublePage({ title, message, detail, onRetry, children }: Props): ReactNode {
   return (
     <SafePage>
-      <ScrollView contentContainerStyle={[page.margins, layout.stack]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[page.margins, layout.stack]}
+      >
         <PageTitle title={title} />
         <Text tone="soft">{message}</Text>
         <Panel>

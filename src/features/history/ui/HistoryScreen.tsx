@@ -18,6 +18,7 @@ import { describeVolume } from '@/features/sessions/logic/describe';
 import { NetResult } from '@/features/sessions/ui/NetResult';
 import { NoSessions } from '@/features/sessions/ui/NoSessions';
 import { SessionRow } from '@/features/sessions/ui/SessionRow';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFormats } from '@/hooks/useFormats';
 import { dotted } from '@/text/dotted';
 import { space } from '@/theme/metrics';
@@ -49,6 +50,8 @@ function MonthHeading({ period, plays }: PlayedPeriod): ReactNode {
   );
 }
 
+const FIRST_ROWS = 12;
+
 const keyOf = (row: HistoryRow): string =>
   isPlay(row) ? `session ${row.session.id}` : `month ${row.period.startMs}`;
 const kindOf = (row: HistoryRow): string => (isPlay(row) ? 'session' : 'month');
@@ -57,6 +60,8 @@ export function HistoryScreen(): ReactNode {
   const filter = useFilter();
   const plays = useFilteredPlays();
   const rows = useMemo(() => historyRows(plays), [plays]);
+  // The list lays out every row it is given, so a new filter shows its first screenful first.
+  const isWhole = useAfterPaint(filter) === filter;
   const list = useRef<FlashListRef<HistoryRow>>(null);
   useScrollToTop(list);
 
@@ -75,7 +80,8 @@ export function HistoryScreen(): ReactNode {
   return (
     <FlashList
       ref={list}
-      data={rows}
+      data={isWhole ? rows : rows.slice(0, FIRST_ROWS)}
+      overrideProps={{ initialDrawBatchSize: FIRST_ROWS }}
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={kindOf}

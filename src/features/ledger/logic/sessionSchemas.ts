@@ -107,10 +107,10 @@ export const finishedDetailsSchema = finished
   .superRefine(checkFinished);
 export const startedDetailsSchema = started.overwrite(clearUnusedGameFields).superRefine(checkGame);
 
-export const sessionSchema = finished
-  .extend(recordFields)
-  .overwrite(clearUnusedFields)
-  .superRefine(checkFinished);
+// Compiled, because checking every session is the largest part of opening a long ledger.
+export const sessionSchema = z.compile(
+  finished.extend(recordFields).overwrite(clearUnusedFields).superRefine(checkFinished),
+);
 
 export const runningSessionSchema = started
   .extend({ ...recordFields, firstBuyInMinor: orNull(amountMinor) })

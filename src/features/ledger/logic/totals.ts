@@ -14,22 +14,15 @@ export interface Totals {
 }
 
 export const totalsOf = oncePer((plays: Timeline): Totals => {
-  const totals = {
-    count: plays.length,
-    wins: 0,
-    losses: 0,
-    netMinor: 0,
-    buyInMinor: 0,
-    durationMs: 0,
-  };
-  plays.forEach((play) => {
-    if (play.resultMinor > 0) totals.wins++;
-    if (play.resultMinor < 0) totals.losses++;
-    totals.netMinor += play.resultMinor;
-    totals.buyInMinor += play.buyInMinor;
-    totals.durationMs += play.durationMs;
-  });
-  return totals;
+  let [wins, losses, netMinor, buyInMinor, durationMs] = [0, 0, 0, 0, 0];
+  for (const play of plays) {
+    if (play.resultMinor > 0) wins++;
+    if (play.resultMinor < 0) losses++;
+    netMinor += play.resultMinor;
+    buyInMinor += play.buyInMinor;
+    durationMs += play.durationMs;
+  }
+  return { count: plays.length, wins, losses, netMinor, buyInMinor, durationMs };
 });
 
 export function hourlyRateOf({

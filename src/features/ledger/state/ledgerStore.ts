@@ -1,3 +1,4 @@
+import { ZodError } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/platform/services';
@@ -29,6 +30,12 @@ export interface LedgerStore {
   salvage: () => Promise<Salvage>;
 }
 
+function describeDamage(error: unknown): string {
+  if (error instanceof SyntaxError || error instanceof ZodError)
+    return 'A part of the ledger is cut short or garbled.';
+  return error instanceof Error ? error.message : String(error);
+}
+
 export function ledgerIn({ ledger }: LedgerState): Ledger {
   if (!ledger) throw new Error('No ledger is open');
   return ledger;
@@ -57,7 +64,7 @@ export function createLedgerStore({
   }
 
   function showUnreadable(error: unknown): void {
-    const detail = error instanceof Error ? error.message : String(error);
+    const detail = describeDamage(error);
     state.setState({ status: 'unreadable', isNewer: error instanceof NewerFormat, detail }, true);
   }
 

@@ -16,9 +16,20 @@ interface Props {
   onGoBack: () => void;
 }
 
+// With more, the details would push a limit out of sight.
+const MOST_IN_DETAIL = 2;
+
+function Detail({ standing }: { standing: Standing }): ReactNode {
+  const { amount } = useFormats().money;
+  if (standing.kind !== 'stopLoss') return <LimitBar standing={standing} />;
+  return (
+    <Aside tone="loss">{`Balance ${amount(standing.used)}, floor ${amount(standing.allowed)}`}</Aside>
+  );
+}
+
 export function BreachDialog({ breaches, onSave, onGoBack }: Props): ReactNode {
   const formats = useFormats();
-  const { amount } = formats.money;
+
   return (
     <Confirm
       title={breaches.length > 1 ? 'Over your limits' : 'Over your limit'}
@@ -31,11 +42,7 @@ export function BreachDialog({ breaches, onSave, onGoBack }: Props): ReactNode {
       {breaches.map((standing) => (
         <View key={standing.kind} style={layout.tightStack}>
           <Text variant="amount">{describeBreach(standing, formats)}</Text>
-          {standing.kind === 'stopLoss' ? (
-            <Aside tone="loss">{`Balance ${amount(standing.used)}, floor ${amount(standing.allowed)}`}</Aside>
-          ) : (
-            <LimitBar standing={standing} />
-          )}
+          {breaches.length <= MOST_IN_DETAIL && <Detail standing={standing} />}
         </View>
       ))}
       <Aside>Saving keeps your record true. This may be a good moment to stop for today.</Aside>

@@ -20,7 +20,7 @@ export function RemoveSessionButton({ record, onRemoved }: Props): ReactNode {
   return 'endAt' in record ? (
     <DeleteButton
       noun="session"
-      message={`${gameTitle(record)}, ${money.result(playOf(record).resultMinor)}, will leave your balance and statistics. This cannot be undone.`}
+      message={`${money.result(playOf(record).resultMinor)} at ${gameTitle(record)} will leave your balance and statistics. This cannot be undone.`}
       onDelete={() => store.apply(deleteSession, record.id)}
       onDeleted={() => onRemoved({ text: 'Session deleted' })}
     />

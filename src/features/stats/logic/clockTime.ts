@@ -1,11 +1,14 @@
+import { oncePer } from '@/features/ledger/logic/oncePer';
 import type { Timeline } from '@/features/ledger/logic/timeline';
 
 /** Time with at least one session going, so that tables played at once count once. */
-export function clockTimeOf(plays: Timeline): number {
+export const clockTimeOf = oncePer((plays: Timeline): number => {
+  let totalMs = 0;
   let countedFromMs = Infinity;
-  return plays.reduceRight((totalMs, { startMs, endMs }) => {
-    const uncountedMs = Math.max(0, Math.min(endMs, countedFromMs) - startMs);
-    countedFromMs = Math.min(countedFromMs, startMs);
-    return totalMs + uncountedMs;
-  }, 0);
-}
+  for (const { startMs, endMs } of plays.slice().reverse()) {
+    if (startMs >= countedFromMs) continue;
+    totalMs += Math.min(endMs, countedFromMs) - startMs;
+    countedFromMs = startMs;
+  }
+  return totalMs;
+});

@@ -67,7 +67,7 @@ function Row({
             </View>
           )}
         </View>
-        <Text variant="amount" tone={toneOfResult(netMinor)}>
+        <Text variant="amount" tone={toneOfResult(netMinor)} style={layout.toEnd}>
           {money.result(netMinor)}
         </Text>
       </View>

@@ -74,8 +74,9 @@ function Estimate({ cashGames }: { cashGames: Timeline }): ReactNode {
     <>
       <Text variant="heading">{title}</Text>
       <RangeAgainstZero estimate={estimate} />
-      <Aside>{`After ${hours} hours of cash poker at ${money.hourly(estimate.rate)}, the likely range (about 95%) of your true rate ${finding}.`}</Aside>
+      <Aside>{`After ${hours} hours of cash poker, the likely range (about 95%) of your true rate ${finding}.`}</Aside>
       <View>
+        <FactRow isSmall label="Rate so far" value={money.hourly(estimate.rate)} />
         <FactRow
           isSmall
           label="Likely range"

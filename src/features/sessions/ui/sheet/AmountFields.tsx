@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AmountField } from '@/components/form/TextField';
 import { layout } from '@/components/layout';
@@ -76,15 +76,9 @@ export function AmountFields({ form, task }: Props): ReactNode {
       <View style={layout.wrap}>
         <RebuyPill form={form} task={task} />
         {!isRunning && (
-          <Pill
-            label="Busted"
-            style={styles.underCashOut}
-            onPress={() => fill(form, { cashOut: '0' })}
-          />
+          <Pill label="Busted" style={layout.toEnd} onPress={() => fill(form, { cashOut: '0' })} />
         )}
       </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ underCashOut: { marginLeft: 'auto' } });

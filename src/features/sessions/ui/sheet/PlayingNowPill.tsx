@@ -3,6 +3,8 @@ import { useWatch } from 'react-hook-form';
 
 import { Pill } from '@/components/Pill';
 import { useServices } from '@/hooks/useServices';
+import { size } from '@/theme/metrics';
+import { useContentWidth } from '@/theme/theme';
 import { floorToMinute, toIso } from '@/time/instants';
 
 import { fill, type SessionForm } from './form';
@@ -21,5 +23,13 @@ export function PlayingNowPill({ form }: { form: SessionForm }): ReactNode {
     fill(form, { isRunning: true, startAt: isChosen ? startAt : toIso(floorToMinute(now())) });
   }
 
-  return <Pill label="Playing now" icon="play" isOn={isRunning} onPress={toggle} />;
+  const hasRoomForIcon = useContentWidth() > size.narrowContent;
+  return (
+    <Pill
+      label="Playing now"
+      icon={hasRoomForIcon ? 'play' : undefined}
+      isOn={isRunning}
+      onPress={toggle}
+    />
+  );
 }

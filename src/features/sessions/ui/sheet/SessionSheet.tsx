@@ -7,6 +7,7 @@ import type { SheetHandle } from '@/components/Sheet';
 import type { Ledger } from '@/features/ledger/logic/schemas';
 import { useLedgerStore } from '@/features/ledger/state/useLedger';
 import { BreachDialog } from '@/features/limits/ui/BreachDialog';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
 
@@ -37,14 +38,20 @@ interface FieldsProps {
 }
 
 const Fields = memo(function Fields({ form, task, ledger }: FieldsProps): ReactNode {
+  // The lower fields start under the keypad, so the upper ones need not wait for them.
+  const isWhole = useAfterPaint(true);
   return (
     <>
       {task.kind === 'new' && <UsualGames form={form} ledger={ledger} />}
       <AmountFields form={form} task={task} />
       <TimeFields form={form} task={task} />
-      <GameFields form={form} ledger={ledger} />
-      <PlaceFields form={form} ledger={ledger} />
-      <TextField form={form} name="notes" label="Notes" placeholder="Optional" multiline />
+      {isWhole && (
+        <>
+          <GameFields form={form} ledger={ledger} />
+          <PlaceFields form={form} ledger={ledger} />
+          <TextField form={form} name="notes" label="Notes" placeholder="Optional" multiline />
+        </>
+      )}
     </>
   );
 });

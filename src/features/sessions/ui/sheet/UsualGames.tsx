@@ -24,6 +24,7 @@ export function UsualGames({ form, ledger }: { form: SessionForm; ledger: Ledger
         <Pill
           key={key}
           label={label}
+          mostLines={2}
           isOn={key === chosenKey}
           style={{ maxWidth: games.length > 1 ? width * WIDEST_SHARE : width }}
           onPress={() =>

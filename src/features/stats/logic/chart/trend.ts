@@ -18,18 +18,18 @@ export interface Trend {
 export function trendOf(plays: Timeline, axis: Axis): Trend {
   const positions = new Float64Array(plays.length + 1);
   const totals = new Float64Array(plays.length + 1);
-  const seen = { total: 0, lowest: 0, highest: 0, playedMs: 0, earliestMs: plays[0]?.startMs ?? 0 };
-  plays.forEach((play, index) => {
-    totals[index + 1] = seen.total += play.resultMinor;
-    if (seen.total < seen.lowest) seen.lowest = seen.total;
-    if (seen.total > seen.highest) seen.highest = seen.total;
-    if (play.startMs < seen.earliestMs) seen.earliestMs = play.startMs;
-    seen.playedMs += play.durationMs;
-    if (axis === 'date') positions[index + 1] = play.endMs;
-    else positions[index + 1] = axis === 'hours' ? seen.playedMs / HOUR_MS : index + 1;
-  });
-  if (axis === 'date') positions[0] = seen.earliestMs;
-  return { positions, totals, lowest: seen.lowest, highest: seen.highest };
+  let [point, total, lowest, highest, playedMs] = [0, 0, 0, 0, 0];
+  let earliestMs = plays[0]?.startMs ?? 0;
+  for (const play of plays) {
+    totals[++point] = total += play.resultMinor;
+    if (total < lowest) lowest = total;
+    if (total > highest) highest = total;
+    if (play.startMs < earliestMs) earliestMs = play.startMs;
+    if (axis === 'hours') positions[point] = (playedMs += play.durationMs) / HOUR_MS;
+    else positions[point] = axis === 'date' ? play.endMs : point;
+  }
+  if (axis === 'date') positions[0] = earliestMs;
+  return { positions, totals, lowest, highest };
 }
 
 /** The nearest point that is a session. Sessions at one position share the room around it. */

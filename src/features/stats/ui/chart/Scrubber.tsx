@@ -1,4 +1,4 @@
-import { type KeyboardEvent, type ReactNode, useMemo } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import {
   type AccessibilityActionEvent,
   Platform,
@@ -6,7 +6,10 @@ import {
   View,
   type ViewProps,
 } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useAfterPaint } from '@/hooks/useAfterPaint';
+
+import { TouchSurface } from './TouchSurface';
 
 interface Props {
   summary: string;
@@ -19,9 +22,6 @@ interface Props {
   children: ReactNode;
 }
 
-const SIDEWAYS_PIXELS = 6;
-const SCROLL_PIXELS = 10;
-const PRESS_MS = 150;
 const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Picks a session by finger, mouse, arrow keys or screen reader. */
@@ -34,19 +34,8 @@ export function Scrubber({
   onStep,
   children,
 }: Props): ReactNode {
-  // On the JavaScript thread, since a worklet may not call scales, formatters or setters.
-  const gesture = useMemo(() => {
-    const follow = ({ x }: { x: number }): void => onTouch(x);
-    const drag = Gesture.Pan()
-      .activeOffsetX([-SIDEWAYS_PIXELS, SIDEWAYS_PIXELS])
-      .failOffsetY([-SCROLL_PIXELS, SCROLL_PIXELS])
-      .withTestId('chart-drag');
-    const pressThenDrag = Gesture.Pan().activateAfterLongPress(PRESS_MS);
-    return Gesture.Race(
-      ...[drag, pressThenDrag].map((pan) => pan.runOnJS(true).onStart(follow).onUpdate(follow)),
-      Gesture.Tap().maxDistance(SCROLL_PIXELS).runOnJS(true).onStart(follow),
-    );
-  }, [onTouch]);
+  // The line is drawn before the gestures are loaded and attached.
+  const readyOnTouch = useAfterPaint(onTouch);
 
   const stepTo = (target: number): void => onStep(Math.max(1, Math.min(count, target)));
   const stepped = (steps: number): number => (point ?? (steps > 0 ? 0 : count + 1)) + steps;
@@ -83,19 +72,18 @@ export function Scrubber({
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        {...inputs}
-        accessible
-        collapsable={false}
-        aria-label={summary}
-        aria-valuemin={0}
-        aria-valuemax={count}
-        aria-valuenow={point ?? 0}
-        aria-valuetext={reading ?? 'No session chosen'}
-      >
-        {children}
-      </View>
-    </GestureDetector>
+    <View
+      {...inputs}
+      accessible
+      collapsable={false}
+      aria-label={summary}
+      aria-valuemin={0}
+      aria-valuemax={count}
+      aria-valuenow={point ?? 0}
+      aria-valuetext={reading ?? 'No session chosen'}
+    >
+      {children}
+      {readyOnTouch && <TouchSurface onTouch={readyOnTouch} />}
+    </View>
   );
 }

@@ -76,8 +76,10 @@ export function Tooltip({ mark, chart }: Props): ReactNode {
               </Text>
             </Aside>
           </View>
-          <View style={layout.spread}>
-            <Text variant="small">{gameTitle(play.session)}</Text>
+          <View style={layout.row}>
+            <Text variant="small" numberOfLines={1} style={layout.fill}>
+              {gameTitle(play.session)}
+            </Text>
             <Aside tone={toneOfResult(play.resultMinor)}>{money.result(play.resultMinor)}</Aside>
           </View>
         </View>
