@@ -50,5 +50,6 @@ export function sees(...labels) {
 }
 
 export function reads(text) {
-  expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+  const normalizer = (shown) => shown.replace(/\u2060/g, '').replace(/\s/g, ' ');
+  expect(screen.getAllByText(text, { normalizer })[0]).toBeOnTheScreen();
 }

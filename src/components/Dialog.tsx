@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,6 +34,8 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const box = useRef<View>(null);
+  useEffect(() => hideCoveredModals(box.current), []);
   return (
     <Modal
       transparent
@@ -52,7 +54,7 @@ export function Dialog({
           />
         )}
         <View
-          ref={hideCoveredModals}
+          ref={box}
           style={[styles.box, { marginTop: top + space.edge, marginBottom: bottom + space.edge }]}
         >
           <ScrollView

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
+  Platform,
   StyleSheet,
   type TextStyle,
 } from 'react-native';
@@ -19,17 +20,33 @@ export interface TextProps extends NativeTextProps {
 // The baht and the currency block apart from the euro, which the serif and Sora lack.
 const RARE_SIGN = /([\u0e3f\u20a0-\u20ab\u20ad-\u20cf])/;
 
-function withRareSignsInInter(content: ReactNode): ReactNode {
-  if (typeof content !== 'string' || !RARE_SIGN.test(content)) return content;
-  return content.split(RARE_SIGN).map((part, index) =>
+// A line may break between these two, and a loss would then read as a win.
+const SIGN_AND_SYMBOL = /([+−]\p{Sc})/u;
+const WORD_JOINER = '\u2060';
+const UNBROKEN = { whiteSpace: 'nowrap' } as TextStyle;
+
+function restyle(text: string, pattern: RegExp, style: TextStyle): ReactNode {
+  if (!pattern.test(text)) return text;
+  return text.split(pattern).map((part, index) =>
     index % 2 === 0 ? (
       part
     ) : (
-      <NativeText key={index} style={styles.rareSign}>
+      <NativeText key={index} style={style}>
         {part}
       </NativeText>
     ),
   );
+}
+
+function typeset(text: string, variant: TextVariant): ReactNode {
+  const { fontFamily } = type[variant];
+  if (fontFamily === family.serif || fontFamily === family.heading)
+    return restyle(text, RARE_SIGN, styles.rareSign);
+  if (Platform.OS === 'web') return restyle(text, SIGN_AND_SYMBOL, UNBROKEN);
+  return text
+    .split(SIGN_AND_SYMBOL)
+    .map((part, index) => (index % 2 === 0 ? part : [...part].join(WORD_JOINER)))
+    .join('');
 }
 
 export function Text({
@@ -41,14 +58,12 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const tones = useTones();
-  const { fontFamily } = type[variant];
-  const isInter = fontFamily === family.body || fontFamily === family.strong;
   return (
     <NativeText
       {...props}
       style={[styles.wrapping, styles[variant], tones[tone], align && styles[align], style]}
     >
-      {isInter ? children : withRareSignsInInter(children)}
+      {typeof children === 'string' ? typeset(children, variant) : children}
     </NativeText>
   );
 }

@@ -1,7 +1,6 @@
 import { Platform, type View } from 'react-native';
 
-// Ref callbacks for a modal's content. They set what neither the sheet's library nor
-// react-native-web has a prop for; phones need none of it.
+// What neither the sheet's library nor react-native-web has a prop for. Phones need none of it.
 
 const MODAL = '[aria-modal]';
 
@@ -13,7 +12,7 @@ export function nameModal(content: View | null, name: string): void {
   modalAround(content)?.setAttribute('aria-label', name);
 }
 
-/** Hides a sheet from screen readers for as long as a dialog covers it. */
+/** Hides the sheet under a dialog from screen readers. Returns the function that undoes it. */
 export function hideCoveredModals(content: View | null): () => void {
   const own = modalAround(content);
   const covered = own ? [...document.querySelectorAll(MODAL)].filter((modal) => modal !== own) : [];

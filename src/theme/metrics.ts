@@ -25,7 +25,7 @@ export const size = {
   column: 480,
 } as const;
 
-export const chartSize = { compact: 108, full: 186, tooltipWidth: 256, axisRow: 16 } as const;
+export const chartSize = { compact: 108, full: 186, tooltipBesideTotal: 180, axisRow: 16 } as const;
 
 export const opacity = { wash: 0.14, band: 0.5, disabled: 0.4, pressed: 0.8 } as const;
 

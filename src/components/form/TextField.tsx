@@ -1,11 +1,18 @@
 import { type ReactNode, useContext, useImperativeHandle, useRef, useState } from 'react';
 import { type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useFormats } from '@/hooks/useFormats';
 import { size, space } from '@/theme/metrics';
 import { usePalette, useScheme } from '@/theme/theme';
-import { estimateWidth, type } from '@/theme/type';
+import { CRAMPED_TEXT_SCALE, estimateWidth, type } from '@/theme/type';
 
 import { Text } from '../Text';
 import { Field, type FieldProps, useFrame, useInputBox } from './Field';
@@ -58,7 +65,10 @@ export function TextField<Values extends FieldValues>({
     else input.current?.blur();
   }
 
-  const isLong = estimateWidth(`${unit?.sign}${value}`, 'figure') > size.halfRow;
+  // A long amount shrinks, since an input cannot wrap.
+  const { fontScale } = useWindowDimensions();
+  const isLong = unit && estimateWidth(unit.sign + value, 'figure') * fontScale > size.halfRow;
+  const maxFontSizeMultiplier = isLong ? CRAMPED_TEXT_SCALE : undefined;
   const figureVariant = isLong ? 'smallAmount' : 'figure';
   const variant = unit ? figureVariant : 'body';
   // No line height: it pushes a one-line input's text off centre on iOS.
@@ -78,7 +88,13 @@ export function TextField<Values extends FieldValues>({
         ]}
       >
         {unit && (
-          <Text aria-hidden variant={variant} tone="soft" style={styles.sign}>
+          <Text
+            aria-hidden
+            variant={variant}
+            tone="soft"
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={styles.sign}
+          >
             {unit.sign}
           </Text>
         )}
@@ -97,6 +113,7 @@ export function TextField<Values extends FieldValues>({
           aria-invalid={invalid}
           aria-describedby={invalid ? errorId : undefined}
           autoComplete="off"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           selectTextOnFocus={unit !== undefined || suggest !== undefined}
           keyboardAppearance={useScheme()}
           placeholderTextColor={palette.soft}

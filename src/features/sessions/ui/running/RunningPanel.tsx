@@ -49,12 +49,12 @@ export function RunningPanel({ running }: { running: RunningSession }): ReactNod
           onPress={() => openSheet({ kind: 'correct', record: running })}
         />
       </View>
-      <View style={layout.row}>
-        <View style={layout.lines}>
-          <Text variant="heading">{dotted(gameTitle(running), location)}</Text>
+      <View>
+        <Text variant="heading">{dotted(gameTitle(running), location)}</Text>
+        <View style={layout.spread}>
           <Aside>{dotted(`In for ${money.amount(running.buyInMinor)}`, `since ${since}`)}</Aside>
+          <Text variant="figure">{formatDuration(elapsedMs)}</Text>
         </View>
-        <Text variant="figure">{formatDuration(elapsedMs)}</Text>
       </View>
       {length && <LimitBar standing={length} />}
       {elapsedMs > MAX_SESSION_MS && (

@@ -3,14 +3,16 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FittedFigure } from '@/components/FittedFigure';
 import { layout } from '@/components/layout';
 import { Notice } from '@/components/Notice';
-import { Caption, Text } from '@/components/Text';
+import { Caption } from '@/components/Text';
 import type { Ledger } from '@/features/ledger/logic/schemas';
 import { useMinute } from '@/hooks/clock';
 import { useFormats } from '@/hooks/useFormats';
 import { NO_VALUE } from '@/text/numberFormat';
 import { toneOfResult } from '@/theme/palettes';
+import { useContentWidth } from '@/theme/theme';
 
 import type { SessionForm } from './form';
 import { previewSave } from '../../logic/preview';
@@ -26,6 +28,7 @@ interface Props {
 
 export function SaveBar({ form, task, ledger, isBusy, onSave }: Props): ReactNode {
   const formats = useFormats();
+  const width = useContentWidth();
   const [isRunning, buyIn, cashOut, startAt, endAt] = useWatch({
     control: form.control,
     name: ['isRunning', 'buyIn', 'cashOut', 'startAt', 'endAt'],
@@ -46,9 +49,9 @@ export function SaveBar({ form, task, ledger, isBusy, onSave }: Props): ReactNod
         {!isRunning && (
           <View accessible role="group" aria-label={`Result, ${result}`} style={styles.half}>
             <Caption>Result</Caption>
-            <Text variant="figure" tone={toneOfResult(resultMinor)}>
+            <FittedFigure variant="figure" tone={toneOfResult(resultMinor)} width={width}>
               {result}
-            </Text>
+            </FittedFigure>
           </View>
         )}
         <Button

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
@@ -14,6 +14,7 @@ import type { Formats } from '@/text/formats';
 import { chartSize, motion, radius, size, space } from '@/theme/metrics';
 import { toneOfResult } from '@/theme/palettes';
 import { themedStyles, usePalette } from '@/theme/theme';
+import { CRAMPED_TEXT_SCALE, estimateWidth } from '@/theme/type';
 
 import type { ChartLayout } from '../../logic/chart/layoutChart';
 
@@ -28,6 +29,8 @@ interface Props {
   mark: Mark;
   chart: ChartLayout;
 }
+
+const CRAMPED = { maxFontSizeMultiplier: CRAMPED_TEXT_SCALE };
 
 export function describeMark({ play, totalMinor }: Mark, { money, dates }: Formats): string {
   return `${dates.as('date', play.endMs)}, ${gameTitle(play.session)}, ${money.result(play.resultMinor)}, running total ${money.result(totalMinor)}`;
@@ -53,7 +56,12 @@ export function Tooltip({ mark, chart }: Props): ReactNode {
   const { money, dates } = formats;
   const { play, totalMinor } = mark;
 
-  const width = Math.min(chartSize.tooltipWidth, chart.width);
+  const widestTotal = money.result(Math.max(chart.trend.highest, -chart.trend.lowest));
+  const { fontScale } = useWindowDimensions();
+  const width = Math.min(
+    chart.width,
+    (chartSize.tooltipBesideTotal + estimateWidth(widestTotal, 'smallAmount')) * fontScale,
+  );
   const left = Math.max(0, Math.min(chart.width - width, mark.x - width / 2));
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(left, { duration: motion.quickMs }) }],
@@ -68,8 +76,8 @@ export function Tooltip({ mark, chart }: Props): ReactNode {
       >
         <View style={layout.fill}>
           <View style={layout.spread}>
-            <Aside>{dates.as('date', play.endMs)}</Aside>
-            <Aside>
+            <Aside {...CRAMPED}>{dates.as('date', play.endMs)}</Aside>
+            <Aside {...CRAMPED}>
               {'Total '}
               <Text variant="smallAmount" tone={toneOfResult(totalMinor)}>
                 {money.result(totalMinor)}
@@ -77,10 +85,12 @@ export function Tooltip({ mark, chart }: Props): ReactNode {
             </Aside>
           </View>
           <View style={layout.row}>
-            <Text variant="small" numberOfLines={1} style={layout.fill}>
+            <Text {...CRAMPED} variant="small" numberOfLines={1} style={layout.fill}>
               {gameTitle(play.session)}
             </Text>
-            <Aside tone={toneOfResult(play.resultMinor)}>{money.result(play.resultMinor)}</Aside>
+            <Aside {...CRAMPED} tone={toneOfResult(play.resultMinor)}>
+              {money.result(play.resultMinor)}
+            </Aside>
           </View>
         </View>
         <Icon name="chevron-forward" scale="smallIcon" />
