@@ -3,7 +3,7 @@
 import { App } from '@/App';
 import { createLedgerStore } from '@/features/ledger/state/ledgerStore';
 import { createDeviceServices } from '@/platform/deviceServices';
-import { noOtherTabs } from '@/platform/otherTabs';
+import { processTurns } from '@/platform/storageTurns';
 import { registerRootComponent } from 'expo';
 import { createElement, type ReactNode, Suspense, use } from 'react';
 
@@ -13,7 +13,7 @@ import { MemoryStorage } from '../test/memoryStorage';
 const services = {
   ...createDeviceServices(),
   storage: new MemoryStorage(),
-  otherTabs: noOtherTabs,
+  storageTurns: processTurns,
 };
 const filling = createLedgerStore(services).replace(sampleLedger({ nowMs: services.now() }));
 

@@ -4,11 +4,17 @@ import { join } from 'node:path';
 
 import { readBackup } from '@/features/backup/logic/readBackup';
 import { bankrollOf } from '@/features/ledger/logic/bankroll';
+import { findCurrency } from '@/money/currencies';
 
 import { NOW } from './builders';
 import { aFile, stateAfterRelaunch } from './services';
 
 const fixture = (name) => readFileSync(join(__dirname, 'fixtures/format-1', name));
+
+test('every currency that format 1 offered is still known', () => {
+  const codes = String(fixture('currencies.txt')).trim().split(/\s+/);
+  expect(codes.filter((code) => !findCurrency(code))).toEqual([]);
+});
 
 test.each([
   [

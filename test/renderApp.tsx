@@ -22,8 +22,11 @@ export async function renderApp(ledger, overrides = {}) {
   return services;
 }
 
-/** Lets writes finish and sheets close. */
+/** Lets writes finish, and sheets open or close. Jest's Modal never says that it is showing. */
 export async function settle() {
+  await act(async () =>
+    screen.UNSAFE_queryAllByType(Modal).forEach(({ props }) => props.onShow?.()),
+  );
   await act(() => jest.advanceTimersByTimeAsync(200));
   await act(() => jest.advanceTimersByTimeAsync(200));
 }

@@ -1,5 +1,5 @@
 import { createLedgerStore } from '@/features/ledger/state/ledgerStore';
-import { noOtherTabs } from '@/platform/otherTabs';
+import { processTurns } from '@/platform/storageTurns';
 
 import { NOW } from './builders';
 import { MemoryStorage } from './memoryStorage';
@@ -14,7 +14,7 @@ export function aFile(contents) {
 export function testServices(overrides = {}) {
   return {
     storage: new MemoryStorage(),
-    otherTabs: noOtherTabs,
+    storageTurns: processTurns,
     files: {
       pick: jest.fn(async () => null),
       share: jest.fn(async () => 0),

@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 import { browserFiles, phoneFiles } from './files';
 import { deviceHaptics } from './haptics';
 import { readDeviceLocale } from './locale';
-import { browserTabs, noOtherTabs } from './otherTabs';
 import type { Services } from './services';
+import { browserTurns, processTurns } from './storageTurns';
 
 export function createDeviceServices(): Services {
   const inBrowser = Platform.OS === 'web';
@@ -17,7 +17,7 @@ export function createDeviceServices(): Services {
       remove: (key) => AsyncStorage.removeItem(key),
       keys: () => AsyncStorage.getAllKeys(),
     },
-    otherTabs: inBrowser ? browserTabs : noOtherTabs,
+    storageTurns: inBrowser ? browserTurns : processTurns,
     files: inBrowser ? browserFiles : phoneFiles,
     haptics: deviceHaptics,
     locale: readDeviceLocale(),

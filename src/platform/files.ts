@@ -1,15 +1,18 @@
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { MINUTE_MS } from '@/time/duration';
 
-import { pause } from './pause';
 import type { Files } from './services';
+import { expo as appConfig } from '../../app.json';
 
 const JSON_TYPE = 'application/json';
 const EXPORT_FOLDER = 'exports';
 const PICKER_FOLDER = 'DocumentPicker';
+// iOS makes a copy of its own before the picker does, in tmp beside Library/Caches.
+const IOS_PICKER_FOLDER = `../../tmp/${appConfig.ios.bundleIdentifier}-Inbox`;
 
 async function pickAsset(): Promise<DocumentPickerAsset | undefined> {
   // Asking for JSON alone greys out good backups on Android.
@@ -37,16 +40,15 @@ export const phoneFiles: Files = {
     deleteCacheFolder(EXPORT_FOLDER);
     const file = new File(Paths.cache, EXPORT_FOLDER, name);
     file.create({ intermediates: true, overwrite: true });
-    for (const part of textParts) {
-      file.write(part, { append: true });
-      await pause();
-    }
+    // In one call, because appending on a full disk raises an exception that iOS cannot catch.
+    file.write(textParts.join(''));
     await shareAsync(file.uri, { mimeType: JSON_TYPE, UTI: 'public.json' });
     return file.size;
   },
   async clearCache() {
     deleteCacheFolder(EXPORT_FOLDER);
     deleteCacheFolder(PICKER_FOLDER);
+    if (Platform.OS === 'ios') deleteCacheFolder(IOS_PICKER_FOLDER);
   },
 };
 

@@ -9,12 +9,12 @@ export interface KeyValueStorage {
   keys: () => Promise<readonly string[]>;
 }
 
-/** Other copies of the app on the same storage, which in practice are browser tabs. */
-export interface OtherTabs {
-  /** Runs the task while no other copy runs one. */
-  exclude: <T>(task: () => Promise<T>) => Promise<T>;
+/** The write queue, shared by every copy of the app on this storage, such as browser tabs. */
+export interface StorageTurns {
+  /** Runs tasks one at a time, in the order they were given. */
+  take: <T>(task: () => Promise<T>) => Promise<T>;
   /** Returns the function that stops listening. */
-  onWrite: (listener: () => void) => () => void;
+  onOutsideWrite: (listener: () => void) => () => void;
 }
 
 export interface PickedFile {
@@ -47,7 +47,7 @@ export interface DeviceLocale {
 /** All that the app needs from a device. An entry point hands it to `<App>`. */
 export interface Services {
   storage: KeyValueStorage;
-  otherTabs: OtherTabs;
+  storageTurns: StorageTurns;
   files: Files;
   haptics: Haptics;
   locale: DeviceLocale;

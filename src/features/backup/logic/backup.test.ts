@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { timelineOf } from '@/features/ledger/logic/timeline';
 import { anyLedger } from '@test/arbitraries';
@@ -88,6 +88,8 @@ test.each([
       ['currencyDigits', 'app', 'exportedAt'].includes(key) ? undefined : value,
     ),
   ],
+  ['null notes', mapped((_, value) => (value === '' ? null : value))],
+  ['a limit switched on with no value', clean.replace('"daily":false', '"daily":true')],
   ['a lower-case currency', clean.replace('USD', 'usd')],
   ['no milliseconds', clean.replaceAll('.000Z', 'Z')],
   [
@@ -163,7 +165,7 @@ test.each([
     'adjustments[1].kind: is a second initial',
     edited(({ adjustments }) => adjustments.push({ ...adjustments[0], id: 'again' })),
   ],
-  ['settings.currency: must be an ISO 4217', clean.replace('USD', 'dollars')],
+  ['settings.currency: must be an ISO 4217', clean.replace('USD', 'ABC')],
 ])('refuses a file with "%s"', async (cause, contents) => {
   await expect(read(contents)).rejects.toThrow(cause);
 });

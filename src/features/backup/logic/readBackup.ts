@@ -20,8 +20,9 @@ type BackupFile = UncheckedLedger & { app?: unknown; schemaVersion: unknown };
 async function orRefuse<T>(cause: string, step: () => T | Promise<T>): Promise<T> {
   try {
     return await step();
-  } catch {
-    throw new Error(cause);
+  } catch (error) {
+    // The parser's own words say where a hand-edited file went wrong.
+    throw new Error(error instanceof SyntaxError ? `${cause} (${error.message})` : cause);
   }
 }
 
@@ -55,7 +56,7 @@ export async function readBackup(
     () => new TextDecoder('utf-8', { fatal: true }).decode(bytes),
   );
   const json: unknown = await orRefuse(
-    'This file is not valid UTF-8 JSON. It may be cut short, or another kind of file.',
+    'This file is not valid UTF-8 JSON. It may be cut short, mistyped, or another kind of file.',
     () => JSON.parse(text),
   );
   if (!isBackup(json)) throw new Error('This file is not an Antebook backup.');

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { Confirm } from '@/components/Confirm';
 import { TextField } from '@/components/form/TextField';
+import { Aside } from '@/components/Text';
 import { useLedgerStore } from '@/features/ledger/state/useLedger';
 
 import type { Trigger } from './BackupImport';
@@ -28,6 +29,7 @@ function ConfirmErase({ onDismiss }: { onDismiss: () => void }): ReactNode {
         label={`Type ${CONFIRMATION} to confirm`}
         autoCapitalize="characters"
       />
+      {word !== word.toUpperCase() && <Aside>Use capital letters.</Aside>}
     </Confirm>
   );
 }

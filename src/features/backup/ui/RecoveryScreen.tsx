@@ -19,7 +19,7 @@ export function RecoveryScreen({
   const showToast = useToast();
   const cause = isNewer
     ? 'It was saved by a newer version of Antebook, so updating the app should open it.'
-    : 'What is stored could not be read, or is damaged.';
+    : 'What is stored could not be read, or is damaged. Closing the app fully and opening it again may help.';
 
   async function retry(): Promise<void> {
     await store.load();

@@ -1,17 +1,24 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findCurrency } from '@/money/currencies';
 import { anyLedger } from '@test/arbitraries';
-import { aLedger, aLocation, aRunningSession, aSession } from '@test/builders';
+import { aLedger, aLocation, aRunningSession, aSession, someLimits } from '@test/builders';
 
 import { bankrollOf } from './bankroll';
 import { changeCurrency } from './changeCurrency';
-import { deleteAdjustment, deleteLocation, renameProblem, saveAdjustment } from './changes';
+import {
+  deleteAdjustment,
+  deleteLocation,
+  renameProblem,
+  saveAdjustment,
+  setLimits,
+} from './changes';
 import { parseLedger } from './parseLedger';
 import { rebuy, saveRunningSession, saveSession } from './sessionChanges';
 
 const stamp = { at: '2027-01-10T03:00:00.000Z', newId: () => 'fresh' };
 const entered = (details, locationName = '') => ({ id: details.id, details, locationName });
+const adjust = (ledger, edited) => saveAdjustment(ledger, { edited });
 const cafe = aLocation('Café Straße');
 
 test('the balance is the start, plus deposits and results, less withdrawals', () => {
@@ -19,20 +26,15 @@ test('the balance is the start, plus deposits and results, less withdrawals', ()
     sessions: [aSession({ result: -150 })],
     runningSession: aRunningSession(),
   });
-  ledger = saveAdjustment(ledger, { id: 'in', kind: 'deposit', amountMinor: 5000, date: stamp.at });
-  ledger = saveAdjustment(ledger, {
-    id: 'out',
-    kind: 'withdrawal',
-    amountMinor: 100000,
-    date: stamp.at,
-  });
+  ledger = adjust(ledger, { id: 'in', kind: 'deposit', amountMinor: 5000, date: stamp.at });
+  ledger = adjust(ledger, { id: 'out', kind: 'withdrawal', amountMinor: 100000, date: stamp.at });
   expect(bankrollOf(ledger).balanceMinor).toBe(-10000);
 });
 
 test('the starting bankroll can be edited but not deleted', () => {
   const ledger = aLedger();
   expect(
-    bankrollOf(saveAdjustment(ledger, { ...ledger.adjustments[0], amountMinor: 0 })).startingMinor,
+    bankrollOf(adjust(ledger, { ...ledger.adjustments[0], amountMinor: 0 })).startingMinor,
   ).toBe(0);
   expect(() => deleteAdjustment(ledger, 'initial')).toThrow('exactly one');
 });
@@ -91,6 +93,47 @@ test('one session runs at a time, and only cashing it out ends it', () => {
   expect(saveSession(ledger, entered(aSession({ id: running.id })), stamp)).toMatchObject({
     runningSession: null,
     sessions: [{ id: running.id }],
+  });
+});
+
+describe('a form opened before another tab saved keeps that save', () => {
+  test('when cashing out after a rebuy', () => {
+    const opened = aRunningSession();
+    const cashOut = { ...entered(aSession({ id: opened.id, result: 100 })), opened };
+    const { sessions } = saveSession(
+      rebuy(aLedger({ runningSession: opened }), 20000, stamp),
+      cashOut,
+      stamp,
+    );
+    expect(sessions).toMatchObject([{ buyInMinor: 40000, cashOutMinor: 30000 }]);
+  });
+
+  test('when editing another field of a session', () => {
+    const opened = aSession();
+    const ledger = aLedger({ sessions: [{ ...opened, cashOutMinor: 1 }] });
+    const { sessions } = saveSession(
+      ledger,
+      { ...entered({ ...opened, notes: 'Mine' }), opened },
+      stamp,
+    );
+    expect(sessions).toMatchObject([{ cashOutMinor: 1, notes: 'Mine' }]);
+  });
+
+  test('when editing another field of an adjustment', () => {
+    const [opened] = aLedger().adjustments;
+    const { adjustments } = saveAdjustment(aLedger({ starting: 5 }), {
+      edited: { ...opened, note: 'Mine' },
+      opened,
+    });
+    expect(adjustments).toMatchObject([{ amountMinor: 500, note: 'Mine' }]);
+  });
+
+  test('when setting another limit', () => {
+    const { limits } = setLimits(aLedger({ limits: { weekly: 9 } }), {
+      edited: someLimits({ daily: 5 }),
+      opened: someLimits(),
+    });
+    expect(limits).toEqual(someLimits({ daily: 5, weekly: 9 }));
   });
 });
 

@@ -1,6 +1,7 @@
 import type { Currency } from '@/money/currencies';
 
 import { findLocationNamed } from './locations';
+import { type Edit, mergeEdit } from './mergeEdit';
 import {
   type Adjustment,
   adjustmentSchema,
@@ -76,8 +77,12 @@ export function setPreferences(ledger: Ledger, preferences: Preferences): Ledger
   return { ...ledger, settings: settingsSchema.parse({ ...ledger.settings, ...preferences }) };
 }
 
-export function setLimits(ledger: Ledger, limits: Limits): Ledger {
-  return { ...ledger, limits: limitsSchema.parse(limits) };
+export function setLimits(ledger: Ledger, { edited, opened }: Edit<Limits>): Ledger {
+  const enabled = mergeEdit(edited.enabled, opened?.enabled, ledger.limits.enabled);
+  return {
+    ...ledger,
+    limits: limitsSchema.parse({ ...mergeEdit(edited, opened, ledger.limits), enabled }),
+  };
 }
 
 function withAdjustments(ledger: Ledger, adjustments: Adjustment[]): Ledger {
@@ -87,7 +92,12 @@ function withAdjustments(ledger: Ledger, adjustments: Adjustment[]): Ledger {
   return { ...ledger, adjustments };
 }
 
-export function saveAdjustment(ledger: Ledger, adjustment: Adjustment): Ledger {
+export function saveAdjustment(ledger: Ledger, { edited, opened }: Edit<Adjustment>): Ledger {
+  const adjustment = mergeEdit(
+    edited,
+    opened,
+    ledger.adjustments.find(({ id }) => id === edited.id),
+  );
   return withAdjustments(ledger, upsert(ledger.adjustments, adjustmentSchema.parse(adjustment)));
 }
 

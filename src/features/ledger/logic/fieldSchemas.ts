@@ -17,8 +17,14 @@ export function oneOf<const T extends string>(values: readonly T[]): z.ZodType<T
   return z.enum(values, must(`be one of ${values.join(', ')}`));
 }
 
-export function textUpTo(length: number): z.ZodString {
+function textUpTo(length: number): z.ZodString {
   return z.string(must('be text')).max(length, `must be ${length} characters or fewer`);
+}
+
+export function noteUpTo(length: number): z.ZodType<string> {
+  return textUpTo(length)
+    .nullish()
+    .transform((text) => text ?? '');
 }
 
 export const id = textUpTo(100).min(1, 'is required');

@@ -14,7 +14,7 @@ import {
   oneOf,
   orNull,
   shortName,
-  textUpTo,
+  noteUpTo,
 } from './fieldSchemas';
 import { MAX_SESSION_HOURS, type RunningSession, type Session, venueMode } from './sessionSchemas';
 
@@ -37,7 +37,7 @@ export const adjustmentSchema = z
       kind: oneOf(['initial', 'deposit', 'withdrawal']),
       amountMinor,
       date: instant,
-      note: textUpTo(200).default(''),
+      note: noteUpTo(200),
     },
     A_RECORD,
   )
@@ -55,27 +55,35 @@ export const LIMIT_FIELDS = {
   stopLoss: 'stopLossBalanceMinor',
 } as const;
 
+export const LIMIT_KINDS = Object.keys(LIMIT_FIELDS) as LimitKind[];
+
 const lossLimit = orNull(amountMinor.min(1, ABOVE_ZERO));
 
-export const limitsSchema = z.object(
-  {
-    dailyLossMinor: lossLimit,
-    weeklyLossMinor: lossLimit,
-    monthlyLossMinor: lossLimit,
-    maxSessionHours: orNull(
-      z
-        .number(must('be a number of hours'))
-        .positive(ABOVE_ZERO)
-        .max(MAX_SESSION_HOURS, `must be ${MAX_SESSION_HOURS} hours or less`),
-    ),
-    stopLossBalanceMinor: orNull(amountMinor),
-    enabled: z.object(
-      { daily: flag, weekly: flag, monthly: flag, sessionLength: flag, stopLoss: flag },
-      A_RECORD,
-    ),
-  },
-  A_RECORD,
-);
+export const limitsSchema = z
+  .object(
+    {
+      dailyLossMinor: lossLimit,
+      weeklyLossMinor: lossLimit,
+      monthlyLossMinor: lossLimit,
+      maxSessionHours: orNull(
+        z
+          .number(must('be a number of hours'))
+          .positive(ABOVE_ZERO)
+          .max(MAX_SESSION_HOURS, `must be ${MAX_SESSION_HOURS} hours or less`),
+      ),
+      stopLossBalanceMinor: orNull(amountMinor),
+      enabled: z.object(
+        { daily: flag, weekly: flag, monthly: flag, sessionLength: flag, stopLoss: flag },
+        A_RECORD,
+      ),
+    },
+    A_RECORD,
+  )
+  .overwrite((limits) => {
+    // A limit with no value guards nothing, so it must not look as if it were on.
+    for (const kind of LIMIT_KINDS) limits.enabled[kind] &&= limits[LIMIT_FIELDS[kind]] !== null;
+    return limits;
+  });
 
 export const settingsSchema = z
   .object(
@@ -90,11 +98,9 @@ export const settingsSchema = z
     A_RECORD,
   )
   .transform((settings, context) => {
-    // With its digits given, a code stays good even after ISO 4217 withdraws it.
-    const digits = settings.currencyDigits ?? findCurrency(settings.currency)?.digits;
-    if (digits !== undefined && /^[A-Z]{3}$/.test(settings.currency)) {
-      return { ...settings, currencyDigits: digits };
-    }
+    const currency = findCurrency(settings.currency);
+    if (currency)
+      return { ...settings, currencyDigits: settings.currencyDigits ?? currency.digits };
     complainTo(context)('currency', 'must be an ISO 4217 currency code');
     return z.NEVER;
   });

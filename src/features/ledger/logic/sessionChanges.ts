@@ -1,9 +1,12 @@
 import { type Stamp, upsert } from './changes';
 import { findLocationNamed } from './locations';
+import { mergeEdit } from './mergeEdit';
 import { type Ledger, locationSchema } from './schemas';
 import {
   type FinishedDetails,
+  type RunningSession,
   runningSessionSchema,
+  type Session,
   sessionSchema,
   type StartedDetails,
 } from './sessionSchemas';
@@ -13,6 +16,8 @@ export interface Entered<Details> {
   id: string;
   locationName: string;
   details: Details;
+  /** The record as it was when the form opened. */
+  opened?: Session | RunningSession;
 }
 
 function findOrAddLocation(
@@ -33,21 +38,21 @@ export function saveSession(
   entered: Entered<FinishedDetails>,
   stamp: Stamp,
 ): Ledger {
-  const { id, details } = entered;
+  const { id, details, opened } = entered;
   const { locations, locationId } = findOrAddLocation(ledger, entered, stamp);
-  const createdAt = ledger.sessions.find((session) => session.id === id)?.createdAt ?? stamp.at;
+  const stored = ledger.sessions.find((session) => session.id === id);
+  const running = ledger.runningSession?.id === id ? ledger.runningSession : undefined;
   const session = sessionSchema.parse({
-    ...details,
+    ...mergeEdit({ ...details, locationId }, opened, stored ?? running),
     id,
-    locationId,
-    createdAt,
+    createdAt: stored?.createdAt ?? stamp.at,
     updatedAt: stamp.at,
   });
   return {
     ...ledger,
     locations,
     sessions: upsert(ledger.sessions, session),
-    runningSession: discardRunningSession(ledger, id).runningSession,
+    runningSession: running ? null : ledger.runningSession,
   };
 }
 
@@ -61,7 +66,7 @@ export function saveRunningSession(
   entered: Entered<StartedDetails>,
   stamp: Stamp,
 ): Ledger {
-  const { id, details } = entered;
+  const { id, details, opened } = entered;
   const before = ledger.runningSession;
   if (before && before.id !== id) throw new Error('Another session is already running');
   if (ledger.sessions.some((session) => session.id === id))
@@ -70,9 +75,8 @@ export function saveRunningSession(
   const { locations, locationId } = findOrAddLocation(ledger, entered, stamp);
   const hasRebought = before && before.firstBuyInMinor !== before.buyInMinor;
   const runningSession = runningSessionSchema.parse({
-    ...details,
+    ...mergeEdit({ ...details, locationId }, opened, before),
     id,
-    locationId,
     firstBuyInMinor: hasRebought ? before.firstBuyInMinor : details.buyInMinor,
     createdAt: before?.createdAt ?? stamp.at,
     updatedAt: stamp.at,

@@ -11,7 +11,7 @@ import {
   oneOf,
   orNull,
   shortName,
-  textUpTo,
+  noteUpTo,
 } from './fieldSchemas';
 
 export const MAX_SESSION_HOURS = 72;
@@ -41,7 +41,7 @@ const started = game.extend({
   venueMode,
   startAt: instant,
   buyInMinor: amountMinor,
-  notes: textUpTo(500).default(''),
+  notes: noteUpTo(500),
 });
 const finished = started.extend({
   endAt: instant,

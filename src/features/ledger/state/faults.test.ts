@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findCurrency } from '@/money/currencies';
 import {
@@ -59,9 +59,10 @@ const CHANGES = {
   'a rebuy': (store) => store.apply(rebuy, 100),
   'cashing out': (store) => store.apply(saveSession, entered({ ...newcomer, id: running.id })),
   discarding: (store) => store.apply(discardRunningSession, running.id),
-  'an adjustment': (store) => store.apply(saveAdjustment, { ...deposit, amountMinor: 1 }),
+  'an adjustment': (store) =>
+    store.apply(saveAdjustment, { edited: { ...deposit, amountMinor: 1 } }),
   'deleting an adjustment': (store) => store.apply(deleteAdjustment, deposit.id),
-  limits: (store) => store.apply(setLimits, someLimits({ daily: 5 })),
+  limits: (store) => store.apply(setLimits, { edited: someLimits({ daily: 5 }) }),
   'the theme': (store) => store.apply(setPreferences, { theme: 'light' }),
   'renaming a location': (store) => store.apply(renameLocation, { id: club.id, name: 'Hall' }),
   'deleting a location': (store) => store.apply(deleteLocation, club.id),

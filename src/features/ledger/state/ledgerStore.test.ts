@@ -70,16 +70,22 @@ test('sessions added one by one fill the last piece, and leave nothing behind', 
   expect(storage.values.size).toBe(keyCount);
 });
 
+test('mounting the app again during a long import harms neither ledger', async () => {
+  const storage = await storageHolding(aLedger());
+  const store = await launchStore(storage);
+  let remounted;
+  await store.replace(aLedger({ sessions: [aSession({ id: 'imported' })] }), async () => {
+    remounted = launchStore(storage);
+    await new Promise((resolve) => setTimeout(resolve));
+  });
+  expect((await remounted).current().sessions).toHaveLength(1);
+  expect(await storedIds(storage)).toEqual(['imported']);
+});
+
 describe('two browser tabs', () => {
   async function twoTabs() {
     const storage = await storageHolding(aLedger());
-    let lock = Promise.resolve();
-    const exclude = (task) => (lock = lock.then(task, task));
-    return [
-      storage,
-      await launchStore(storage, { otherTabs: { exclude } }),
-      await launchStore(storage, { otherTabs: { exclude } }),
-    ];
+    return [storage, await launchStore(storage), await launchStore(storage)];
   }
 
   test("keep each other's changes", async () => {

@@ -43,7 +43,7 @@ export function ledgerIn({ ledger }: LedgerState): Ledger {
 
 export function createLedgerStore({
   storage,
-  otherTabs,
+  storageTurns,
   files,
   now,
   newId,
@@ -52,12 +52,7 @@ export function createLedgerStore({
   const state = createStore<LedgerState>(() => ({ status: 'loading' }));
   const stamp = (): Stamp => ({ at: toIso(now()), newId });
 
-  let lastInQueue: Promise<unknown> = Promise.resolve();
-  function inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = lastInQueue.then(() => otherTabs.exclude(task));
-    lastInQueue = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = storageTurns.take;
 
   function show(ledger: Ledger | null): void {
     state.setState(ledger ? { status: 'ready', ledger } : { status: 'empty' }, true);
