@@ -128,6 +128,13 @@ export class Player {
     await this.confirm('Save');
   }
 
+  /** The browser's own button. `page.goBack` would wait for a page that a sheet holds back. */
+  async goBack() {
+    const browser = await this.page.context().newCDPSession(this.page);
+    const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+    await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+
   /** A finger that stays down between moves. */
   async touch(start) {
     const input = await this.page.context().newCDPSession(this.page);

@@ -1,5 +1,5 @@
-import { aLedger, aLocation, aRunningSession, aSession, casino, DAY, NOW } from '../test/builders';
 import { expect, test } from './fixtures';
+import { aLedger, aLocation, aRunningSession, aSession, casino, DAY, NOW } from '../test/builders';
 
 const riverside = aLocation('Riverside Casino');
 const played = (daysAgo, fields) =>

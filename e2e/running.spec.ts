@@ -1,5 +1,5 @@
-import { aLedger, aRunningSession } from '../test/builders';
 import { expect, test } from './fixtures';
+import { aLedger, aRunningSession } from '../test/builders';
 
 test('a running session keeps time across a relaunch, warns on length, and is cashed out', async ({
   player,

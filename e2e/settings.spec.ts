@@ -1,5 +1,5 @@
-import { aLedger, aLocation, dailySessions } from '../test/builders';
 import { expect, test } from './fixtures';
+import { aLedger, aLocation, dailySessions } from '../test/builders';
 
 test('adjustments are added, edited and deleted', async ({ player }) => {
   await player.onboard();

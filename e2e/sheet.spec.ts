@@ -1,5 +1,5 @@
-import { aLedger, aLocation, aSession, dailySessions } from '../test/builders';
 import { expect, test } from './fixtures';
+import { aLedger, aLocation, aSession, dailySessions } from '../test/builders';
 
 const regular = aLedger({ sessions: dailySessions([0]) });
 
@@ -19,6 +19,7 @@ test('Enter saves, and a double tap saves once', async ({ player, page }) => {
 
 test('every way out of a changed form asks first', async ({ player, page }) => {
   await player.startWith(regular);
+  await player.openTab('History');
   await player.openSheet();
   await page.keyboard.press('Escape');
   await player.seesNoDialog();
@@ -27,12 +28,31 @@ test('every way out of a changed form asks first', async ({ player, page }) => {
   for (const leave of [
     () => page.keyboard.press('Escape'),
     () => player.tap('Close'),
+    () => player.goBack(),
     () => page.touchscreen.tap(195, 2),
   ]) {
     await leave();
     await player.tap('Keep editing');
     await expect(player.field('Cash-out')).toHaveValue('5');
   }
+});
+
+test("a usual game's chip brings its buy-in, unless one was typed", async ({ player }) => {
+  await player.startWith(
+    aLedger({ sessions: [...dailySessions([0], { stakes: '2/5', buyIn: 500 }), aSession()] }),
+  );
+  await player.openSheet();
+  for (const [chip, buyIn] of [
+    [/^2\/5/, '500'],
+    [/^1\/2/, '200'],
+  ]) {
+    await player.tap(chip);
+    await expect(player.field('Buy-in')).toHaveValue(buyIn);
+  }
+  await player.fill({ 'Buy-in': '350' });
+  await player.tap(/^2\/5/);
+  await expect(player.field('Stakes')).toHaveValue('2/5');
+  await expect(player.field('Buy-in')).toHaveValue('350');
 });
 
 test('rebuys add the first buy-in each time', async ({ player }) => {
@@ -100,7 +120,9 @@ test('limits speak while typing, in one dialog, in the toast and on the Dashboar
   await player.fill({ 'Cash-out': '115' });
   await player.tap('Save');
   await expect(
-    player.text('Session saved. Near your daily loss limit: $85.00 of $100.00.'),
+    player.text(
+      'Session saved. Near your daily loss limit: $85.00 of $100.00 · near your stop-loss limit.',
+    ),
   ).toBeVisible();
 
   await player.enterSession({ 'Cash-out': '100' });

@@ -1,5 +1,5 @@
-import { aLedger, aLocation, aSession, casino, dailySessions } from '../test/builders';
 import { expect, test } from './fixtures';
+import { aLedger, aLocation, aSession, casino, dailySessions } from '../test/builders';
 
 async function openStats(player, ledger) {
   await player.startWith(aLedger(ledger));

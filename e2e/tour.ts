@@ -1,3 +1,4 @@
+import { damageStoredSessions, fillStorage } from './faults';
 import {
   aBackup,
   aLedger,
@@ -8,7 +9,6 @@ import {
   dailySessions,
   tournament,
 } from '../test/builders';
-import { damageStoredSessions, fillStorage } from './faults';
 
 const longName = aLocation('The Grand Riverside Hotel, Resort and Casino by the Old Quay');
 const there = { locationId: longName.id };

@@ -59,7 +59,7 @@ export function App({ services }: { services: Services }): ReactNode {
 
   useEffect(() => {
     void store.load();
-    return services.otherTabs.onWrite(store.load);
+    return services.storageTurns.onOutsideWrite(store.load);
   }, [services, store]);
 
   return (

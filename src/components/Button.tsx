@@ -25,6 +25,7 @@ interface Action {
 export interface ButtonProps extends Action {
   look?: keyof typeof LABEL_TONES;
   isBusy?: boolean;
+  keepsFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { type DimensionValue, Platform, View } from 'react-native';
 
 import { radius, size, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
@@ -29,8 +29,22 @@ export function ChoiceBar<Value extends string>({
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   const values = Object.keys(options) as Value[];
+
+  function chooseByArrow(event: KeyboardEvent): void {
+    const step = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 }[event.key];
+    if (!step) return;
+    event.preventDefault();
+    const index = (values.indexOf(value) + step + values.length) % values.length;
+    onChange(values[index] ?? value);
+    (event.currentTarget.children[index] as HTMLElement).focus();
+  }
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, styles[on]]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onKeyDown={Platform.OS === 'web' ? chooseByArrow : undefined}
+      style={[styles.track, styles[on]]}
+    >
       {values.map((option) => (
         <Tappable
           key={option}

@@ -2,11 +2,13 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { radius, size, space } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { themedStyles } from '@/theme/theme';
 
 import { hideCoveredModals } from './browserModals';
+import { isStrayTap, useLayer } from './doubleTap';
 import { IconTile } from './Icon';
 import { Text } from './Text';
 
@@ -16,7 +18,7 @@ export interface DialogProps {
   alertTone?: Tone;
   /** Escape, or Android's back. */
   onDismiss: () => void;
-  /** For choices that apply at once. A question stays, since a double tap would land outside it. */
+  /** For choices that apply at once. A question waits for its answer. */
   closesOnTapOutside?: boolean;
   children?: ReactNode;
   /** Stays in view while the rest scrolls. */
@@ -36,6 +38,8 @@ export function Dialog({
   const { top, bottom } = useSafeAreaInsets();
   const box = useRef<View>(null);
   useEffect(() => hideCoveredModals(box.current), []);
+  useBrowserBack(onDismiss);
+  useLayer();
   return (
     <Modal
       transparent
@@ -50,7 +54,7 @@ export function Dialog({
             accessible={false}
             tabIndex={-1}
             style={[StyleSheet.absoluteFill, styles.scroller]}
-            onPress={onDismiss}
+            onPress={(event) => isStrayTap(event) || onDismiss()}
           />
         )}
         <View

@@ -25,8 +25,8 @@ export function Notice({ text, tone, role = 'status' }: Props): ReactNode {
   );
 }
 
-export const WRITE_FAILED = "Couldn't save; try again";
+
 
 export function WriteFailure({ write }: { write: Write }): ReactNode {
-  return write.hasFailed && <Notice role="alert" tone="loss" text={WRITE_FAILED} />;
+  return write.hasFailed && <Notice role="alert" tone="loss" text="Couldn't save; try again" />;
 }

@@ -79,13 +79,15 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.lg,
   },
   whole: { borderWidth: size.line, borderRadius: radius.card, paddingVertical: space.md },
-  slice: { borderLeftWidth: size.line, borderRightWidth: size.line },
+  // Padded by the last row's border, since a list overlooks a change of one point and leaves a seam.
+  slice: { borderLeftWidth: size.line, borderRightWidth: size.line, paddingBottom: size.line },
   top: {
     borderTopWidth: size.line,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   bottom: {
+    paddingBottom: 0,
     borderBottomWidth: size.line,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,

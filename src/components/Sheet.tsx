@@ -8,9 +8,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useUnloadGuard } from '@/hooks/useUnloadGuard';
 import { motion, radius, size, space } from '@/theme/metrics';
 import { themedStyles, usePalette } from '@/theme/theme';
@@ -18,7 +19,9 @@ import { themedStyles, usePalette } from '@/theme/theme';
 import { nameModal } from './browserModals';
 import { IconButton } from './Button';
 import { ConfirmDiscard } from './Confirm';
+import { useLayer } from './doubleTap';
 import { layout } from './layout';
+import { keepFocus } from './Tappable';
 import { Text } from './Text';
 import { type Toast, useToast } from './toast';
 
@@ -32,6 +35,8 @@ export interface SheetProps {
   title: string;
   besideTitle?: ReactNode;
   isTall?: boolean;
+  /** While a write runs, the sheet takes no taps and cannot be left. */
+  isBusy?: boolean;
   /** While true, every way out asks first. */
   hasChanges?: () => boolean;
   /** The content is on screen and can take the focus. */
@@ -41,9 +46,11 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+type Phase = 'mounting' | 'sliding' | 'open' | 'asking' | 'closing';
+
 const OPENING = { duration: motion.quickMs, dampingRatio: 1, overshootClamping: true };
 const CLOSING = { duration: motion.quickMs };
-const BACKDROP = { accessible: false, tabIndex: -1 } as const;
+const BACKDROP = { accessible: false, tabIndex: -1, onMouseDown: keepFocus } as const;
 
 /** Opens when mounted. */
 export function Sheet({
@@ -51,6 +58,7 @@ export function Sheet({
   title,
   besideTitle,
   isTall,
+  isBusy,
   hasChanges,
   onReady,
   onClosed,
@@ -62,7 +70,11 @@ export function Sheet({
   const showToast = useToast();
   const sheet = useRef<ActionSheetRef>(null);
   const partingToast = useRef<Toast>(undefined);
-  const [phase, setPhase] = useState<'opening' | 'open' | 'asking' | 'closing'>('opening');
+  const [phase, setPhase] = useState<Phase>('mounting');
+  const advance = (from: Phase, to: Phase): void =>
+    setPhase((current) => (current === from ? to : current));
+  // A control that is sliding past the finger is not the one the player meant.
+  const takesTaps = (phase === 'open' || phase === 'asking') && !isBusy;
 
   function close(toast?: Toast): void {
     partingToast.current ??= toast;
@@ -71,7 +83,7 @@ export function Sheet({
   }
 
   function requestClose(): false {
-    if (phase === 'closing') return false;
+    if (phase === 'closing' || isBusy) return false;
     Keyboard.dismiss();
     if (hasChanges?.()) setPhase('asking');
     else close();
@@ -81,6 +93,8 @@ export function Sheet({
   useImperativeHandle(ref, () => ({ close }));
   useLayoutEffect(() => sheet.current?.show(), []);
   useUnloadGuard(hasChanges);
+  useBrowserBack(requestClose);
+  useLayer();
 
   return (
     // Swiping stays off: it would ask an outdated `onRequestClose`, and it fights Android's scroll.
@@ -91,21 +105,18 @@ export function Sheet({
       overdrawEnabled={false}
       overlayColor={palette.scrim}
       defaultOverlayOpacity={1}
-      backdropProps={BACKDROP}
+      backdropProps={{ ...BACKDROP, onPress: () => takesTaps && requestClose() }}
       openAnimationConfig={OPENING}
       closeAnimationConfig={CLOSING}
       containerStyle={isTall ? styles.tallSheet : styles.sheet}
-      onOpen={() => setPhase((current) => (current === 'opening' ? 'open' : current))}
+      onOpen={() => advance('mounting', 'sliding')}
       onRequestClose={requestClose}
       onClose={() => {
         onClosed();
         if (partingToast.current) showToast(partingToast.current);
       }}
     >
-      <View
-        ref={(content) => nameModal(content, `${title} sheet`)}
-        style={[styles.content, phase === 'closing' && styles.inert]}
-      >
+      <View ref={(content) => nameModal(content, `${title} sheet`)} style={styles.content}>
         <View style={styles.header}>
           <View style={[layout.fill, layout.spread]}>
             <Text role="heading" variant="subtitle">
@@ -116,8 +127,11 @@ export function Sheet({
           <IconButton icon="close" label="Close" onPress={requestClose} />
         </View>
         {children}
+        {!takesTaps && (
+          <View collapsable={false} style={StyleSheet.absoluteFill} onMouseDown={keepFocus} />
+        )}
       </View>
-      {phase !== 'opening' && <OnMount run={onReady} />}
+      {phase === 'sliding' && <Slide onStart={onReady} onEnd={() => advance('sliding', 'open')} />}
       {phase === 'asking' && (
         <ConfirmDiscard onConfirm={close} onDismiss={() => setPhase('open')} />
       )}
@@ -126,9 +140,15 @@ export function Sheet({
 }
 
 // In a browser the library mounts the content some time after it reports being open.
-function OnMount({ run }: { run?: () => void }): null {
-  const onMount = useEffectEvent(() => run?.());
-  useEffect(() => onMount(), []);
+function Slide({ onStart, onEnd }: { onStart?: () => void; onEnd: () => void }): null {
+  const begin = useEffectEvent(() => {
+    onStart?.();
+    return setTimeout(onEnd, motion.calmMs);
+  });
+  useEffect(() => {
+    const timer = begin();
+    return () => clearTimeout(timer);
+  }, []);
   return null;
 }
 
@@ -140,7 +160,7 @@ const useStyles = themedStyles((palette) => {
     sheet,
     tallSheet: { ...sheet, height: '98%' },
     content: { ...corners, flexGrow: 1, flexShrink: 1, backgroundColor: palette.card },
-    inert: { pointerEvents: 'none' },
+
     header: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -10,6 +10,8 @@ import {
 
 import { motion, opacity } from '@/theme/metrics';
 
+import { isStrayTap } from './doubleTap';
+
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -17,7 +19,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
   keepsFocus?: boolean;
 }
 
-const keepFocus = (event: MouseEvent): void => event.preventDefault();
+export const keepFocus = (event: MouseEvent): void => event.preventDefault();
 
 function browserProps({ role, keepsFocus, onPress }: TappableProps): PressableProps {
   // react-native-web presses only buttons with the space bar.
@@ -44,7 +46,7 @@ export function Tappable({
       {...props}
       {...(Platform.OS === 'web' && browserProps({ role, keepsFocus, onPress }))}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayTap(event) || onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

@@ -17,8 +17,9 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-// The baht and the currency block apart from the euro, which the serif and Sora lack.
-const RARE_SIGN = /([\u0e3f\u20a0-\u20ab\u20ad-\u20cf])/;
+// The serif draws plus and minus as hairlines. It and Sora lack the baht and, but for the euro, the
+// whole block of currency signs.
+const SIGN_FOR_INTER = /([+−\u0e3f\u20a0-\u20ab\u20ad-\u20cf])/;
 
 // A line may break between these two, and a loss would then read as a win.
 const SIGN_AND_SYMBOL = /([+−]\p{Sc})/u;
@@ -41,7 +42,7 @@ function restyle(text: string, pattern: RegExp, style: TextStyle): ReactNode {
 function typeset(text: string, variant: TextVariant): ReactNode {
   const { fontFamily } = type[variant];
   if (fontFamily === family.serif || fontFamily === family.heading)
-    return restyle(text, RARE_SIGN, styles.rareSign);
+    return restyle(text, SIGN_FOR_INTER, styles.inter);
   if (Platform.OS === 'web') return restyle(text, SIGN_AND_SYMBOL, UNBROKEN);
   return text
     .split(SIGN_AND_SYMBOL)
@@ -80,10 +81,10 @@ export function Aside(props: TextProps): ReactNode {
 
 const styles = StyleSheet.create({
   ...type,
-  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%', writingDirection: 'ltr' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  rareSign: { fontFamily: family.strong },
+  inter: { fontFamily: family.body },
 });
 
 const useTones = themedStyles(

@@ -12,7 +12,8 @@ export interface Currency {
 // Metals, funds and test codes, in which nobody buys chips.
 const NOT_CASH = /^(X(?!AF|CD|OF|PF)..|BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW)$/;
 
-const NEWER_THAN_THE_TABLE: Currency[] = [
+// Too new for the table. A code that it withdraws belongs here too, since ledgers may use it.
+const NOT_IN_THE_TABLE: Currency[] = [
   { code: 'XCG', name: 'Caribbean Guilder', digits: 2, countries: ['Curaçao', 'Sint Maarten'] },
 ];
 
@@ -21,7 +22,7 @@ export const US_DOLLAR: Currency = { code: 'USD', name: 'US Dollar', digits: 2, 
 export const currencies: readonly Currency[] = isoTable
   .filter(({ code }) => !NOT_CASH.test(code))
   .map(({ code, currency, digits, countries }) => ({ code, name: currency, digits, countries }))
-  .concat(NEWER_THAN_THE_TABLE)
+  .concat(NOT_IN_THE_TABLE)
   .sort((a, b) => (a.code < b.code ? -1 : 1));
 
 export function describeCurrency({ code, name }: Currency): string {

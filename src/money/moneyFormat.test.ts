@@ -27,6 +27,10 @@ test("amounts follow the device's locale and the stored digits", () => {
   expect(createMoneyFormat('en-US', 'JPY', 2).amount(1250)).toBe('¥12.50');
 });
 
+test('a right-to-left amount is isolated from its sign and sentence', () => {
+  expect(createMoneyFormat('ar-EG', 'EGP', 2).result(-100)).toMatch(/^−\u2068.+\u2069$/);
+});
+
 test('axes abbreviate', () => {
   expect([0, 50, -50000, 250000, 3e8].map(dollars.axis)).toEqual([
     '$0',

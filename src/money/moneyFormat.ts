@@ -1,4 +1,5 @@
 import { withLatinDigits } from '@/text/digits';
+import { isolated } from '@/text/direction';
 import { minusIfNegative, NO_VALUE } from '@/text/numberFormat';
 
 import { type AmountProblem, parseAmount } from './parseAmount';
@@ -38,23 +39,22 @@ export function createMoneyFormat(locale: string, currency: string, digits: numb
   function withDecimals(
     minimumFractionDigits: number,
     maximumFractionDigits: number,
-  ): Intl.NumberFormat {
-    return new Intl.NumberFormat(locale, {
+  ): (major: number) => string {
+    const intl = new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
       minimumFractionDigits,
       maximumFractionDigits,
     });
+    return (major) => isolated(intl.format(major));
   }
   const full = withDecimals(digits, digits);
   const trimmed = withDecimals(0, 3);
   const unit = 10 ** digits;
 
   const [prefix = '', groupMark = '', , decimalMark, suffix = ''] = withLatinDigits(
-    trimmed.format(1234567.5),
-  )
-    .replace(/[\u061c\u200e\u200f]/g, '')
-    .split(/\d+/);
+    trimmed(1234567.5),
+  ).split(/\d+/);
   const symbol = prefix.trim() || suffix.trim();
   // People type $ or € even where their device writes USD, US$ or EUR.
   const inEnglish = new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(0);
@@ -63,8 +63,7 @@ export function createMoneyFormat(locale: string, currency: string, digits: numb
     (sign) => sign || [],
   );
 
-  const amount = (minor: number): string =>
-    minusIfNegative(minor) + full.format(Math.abs(minor) / unit);
+  const amount = (minor: number): string => minusIfNegative(minor) + full(Math.abs(minor) / unit);
 
   return {
     digits,
@@ -73,13 +72,11 @@ export function createMoneyFormat(locale: string, currency: string, digits: numb
     amount,
     result: (minor) => (minor > 0 ? '+' : '') + amount(minor),
     hourly: (minor) => (minor === null ? NO_VALUE : `${amount(minor)}/h`),
-    brief: (minor) => (minor % unit === 0 ? trimmed.format(minor / unit) : amount(minor)),
+    brief: (minor) => (minor % unit === 0 ? trimmed(minor / unit) : amount(minor)),
     axis(minor) {
       const major = Math.abs(minor) / unit;
       const { size, letter } = ABBREVIATIONS.find((step) => major >= step.size) ?? UNABBREVIATED;
-      return (
-        minusIfNegative(minor) + trimmed.format(major / size).replace(LAST_DIGIT, `$&${letter}`)
-      );
+      return minusIfNegative(minor) + trimmed(major / size).replace(LAST_DIGIT, `$&${letter}`);
     },
     editable(minor) {
       const fraction = minor % unit;

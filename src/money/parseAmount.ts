@@ -21,7 +21,6 @@ export interface AmountNotation {
 
 type Parts = [whole: string, fraction: string];
 
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const GAP_BEFORE_THOUSANDS = /(\d)[\s'’\u066c](?=\d{3}(?!\d))/g;
 const GAP_BETWEEN_DIGITS = /\d[\s'’\u066c]+\d/;
 // Thousands, or India's lakhs and crores.
@@ -29,7 +28,7 @@ const PROPER_GROUPS = /^[1-9](\d{0,2}(_\d{3})+|\d?(_\d\d)+_\d{3})$/;
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function plain(text: string): string {
-  return withLatinDigits(text).replace(DIRECTION_MARKS, '').toUpperCase();
+  return withLatinDigits(text).toUpperCase();
 }
 
 function ungroup(whole: string, mark: string, fraction: string): Parts | AmountProblem {

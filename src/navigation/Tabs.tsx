@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
+import { Platform } from 'react-native';
 
 import { SafePage } from '@/components/Page';
 import { DashboardScreen } from '@/features/dashboard/ui/DashboardScreen';
@@ -24,8 +25,11 @@ function RunningReminder(): ReactNode {
 /** A tab that is out of sight keeps its state, and does no work until it is back. */
 function TabPage({ name, children }: { name: keyof TabRoutes; children: ReactNode }): ReactNode {
   const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+  // A browser gives a covered screen no size, at which a list would draw all of its rows. A phone
+  // shows it during the swipe back.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <Freeze freeze={!isCurrent}>
+    <Freeze freeze={!isCurrent || isCovered}>
       <SafePage>
         {name !== 'Dashboard' && <RunningReminder />}
         {children}

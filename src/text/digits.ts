@@ -1,3 +1,5 @@
+import { withoutDirectionMarks } from './direction';
+
 const DIGIT = /\p{Nd}/u;
 
 // Unicode keeps each script's digits in one unbroken run from 0 to 9.
@@ -10,7 +12,7 @@ function digitValue(digit: string): string {
 
 /** Rewrites any script's digits, full-width forms and the Arabic decimal mark as ASCII. */
 export function withLatinDigits(text: string): string {
-  return text
+  return withoutDirectionMarks(text)
     .replace(/[\uff00-\uffef]/g, (wide) => wide.normalize('NFKC'))
     .replace(/\u066b/g, '.')
     .replace(/(?!\d)\p{Nd}/gu, digitValue);

@@ -1,4 +1,6 @@
+import { isolated } from './direction';
+
 /** Joins the parts that are present: "Today · Riverside". */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? isolated(part) : [])).join(' · ');
 }

@@ -1,3 +1,5 @@
+import { isolated } from './direction';
+
 export const MINUS = '−';
 export const NO_VALUE = '—';
 
@@ -26,7 +28,7 @@ export function createNumberFormat(locale: string): NumberFormat {
     maximumFractionDigits: number,
   ): (value: number) => string {
     const intl = new Intl.NumberFormat(locale, { minimumFractionDigits, maximumFractionDigits });
-    return (value) => minusIfNegative(value) + intl.format(Math.abs(value));
+    return (value) => minusIfNegative(value) + isolated(intl.format(Math.abs(value)));
   }
   const plain = withDecimals(0, 2);
   const tenths = withDecimals(1, 1);

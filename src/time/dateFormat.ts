@@ -1,3 +1,5 @@
+import { isolated } from '@/text/direction';
+
 import { DAY_MS } from './duration';
 import { wallClockAsUtc } from './instants';
 import type { Weekday } from './periods';
@@ -62,7 +64,7 @@ export function createDateFormat(locale: string): DateFormat {
     }));
 
   const as: DateFormat['as'] = (style, instantMs) => {
-    const text = formatter(style).format(wallClockAsUtc(instantMs));
+    const text = isolated(formatter(style).format(wallClockAsUtc(instantMs)));
     return style === 'time' ? unbroken(text) : text;
   };
   const shortDay: DateFormat['shortDay'] = (instantMs, nowMs) =>

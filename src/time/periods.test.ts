@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ZONES } from '@test/arbitraries';
 import { DAY, HOUR, NOW } from '@test/builders';

@@ -6,10 +6,9 @@ import { usePalette } from '@/theme/theme';
 import { type } from '@/theme/type';
 import { wallClockText } from '@/time/instants';
 
-import { useInputBox } from '../form/Field';
-import { SubmitContext } from '../form/submit';
-import { Text } from '../Text';
 import type { DateInputProps } from './dateInput';
+import { BoxText, useInputBox } from '../form/Field';
+import { SubmitContext } from '../form/submit';
 
 const KINDS = {
   date: { type: 'date', max: '9999-12-31', missingTime: 'T12:00' },
@@ -55,7 +54,7 @@ export function BrowserDateInput({
 
   return (
     <View style={useInputBox(activity !== 'none', isInvalid)}>
-      <Text aria-hidden>{text}</Text>
+      <BoxText aria-hidden>{text}</BoxText>
       <input
         type={kind.type}
         max={kind.max}

@@ -7,7 +7,7 @@ import { radius, size, space } from '@/theme/metrics';
 import { themedStyles } from '@/theme/theme';
 
 import { layout } from '../layout';
-import { Aside, Caption } from '../Text';
+import { Aside, Caption, Text, type TextProps } from '../Text';
 import { RevealContext } from './FormScroll';
 
 // A field does not care what its form's schema turns the values into.
@@ -73,6 +73,21 @@ export function Field({
       )}
       {below}
     </View>
+  );
+}
+
+const LONGEST_AT_FULL_SIZE = 16;
+
+/** What a picker's box reads. Long text is set smaller, to stay on one line in half a row. */
+export function BoxText({ children, ...props }: TextProps & { children: string }): ReactNode {
+  return (
+    <Text
+      {...props}
+      variant={children.length > LONGEST_AT_FULL_SIZE ? 'small' : 'body'}
+      style={layout.fill}
+    >
+      {children}
+    </Text>
   );
 }
 

@@ -29,7 +29,7 @@ export function FormSheet<Values extends FieldValues>({
   ...sheet
 }: Props<Values>): ReactNode {
   return (
-    <Sheet {...sheet} hasChanges={() => hasChanges(form)}>
+    <Sheet {...sheet} isBusy={write.isBusy} hasChanges={() => hasChanges(form)}>
       <SubmitContext value={onSubmit}>
         <FormScroll Scroller={ScrollView}>{children}</FormScroll>
       </SubmitContext>

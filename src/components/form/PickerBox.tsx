@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { Icon } from '../Icon';
-import { layout } from '../layout';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
-import { useInputBox } from './Field';
+import { BoxText, useInputBox } from './Field';
 
 interface Props {
   label: string;
@@ -34,9 +32,7 @@ export function PickerBox({
         onPress();
       }}
     >
-      <Text id={valueId} style={layout.fill}>
-        {text}
-      </Text>
+      <BoxText id={valueId}>{text}</BoxText>
       {hasChevron && <Icon name="chevron-down" scale="smallIcon" />}
     </Tappable>
   );

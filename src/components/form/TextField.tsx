@@ -114,7 +114,8 @@ export function TextField<Values extends FieldValues>({
           aria-describedby={invalid ? errorId : undefined}
           autoComplete="off"
           maxFontSizeMultiplier={maxFontSizeMultiplier}
-          selectTextOnFocus={unit !== undefined || suggest !== undefined}
+          // Off once focused, or Android would select everything again when the input resizes.
+          selectTextOnFocus={visit !== 'now' && (unit !== undefined || suggest !== undefined)}
           keyboardAppearance={useScheme()}
           placeholderTextColor={palette.soft}
           cursorColor={palette.accent}

@@ -47,7 +47,12 @@ export function AdjustmentSheet({
   const isInitial = adjustment?.kind === 'initial';
 
   async function save(record: Adjustment): Promise<void> {
-    if (!(await write.attempt(() => store.apply(saveAdjustment, record)))) return;
+    if (
+      !(await write.attempt(() =>
+        store.apply(saveAdjustment, { edited: record, opened: adjustment }),
+      ))
+    )
+      return;
     haptics.saved();
     sheet.current?.close({ text: `${KIND_NAMES[record.kind]} saved` });
   }

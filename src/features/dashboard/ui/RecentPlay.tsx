@@ -28,7 +28,8 @@ export const RecentPlay = memo(function RecentPlay({
   const navigation = useNavigation();
   const changeFilter = useChangeFilter();
   const today = useToday();
-  const recent = useMemo(() => playsIn(timeline, lastDays(DAYS, today)), [timeline, today]);
+  const period = useMemo(() => lastDays(DAYS, today), [today]);
+  const recent = useMemo(() => playsIn(timeline, period), [timeline, period]);
   const header = (
     <View style={layout.spread}>
       <Caption role="heading">{`Last ${DAYS} days`}</Caption>
@@ -45,7 +46,13 @@ export const RecentPlay = memo(function RecentPlay({
     <>
       <Panel style={styles.chart}>
         {recent.length > 0 ? (
-          <ProfitChart plays={recent} axis="date" height={chartSize.compact} header={header} />
+          <ProfitChart
+            plays={recent}
+            axis="date"
+            fromMs={period.startMs}
+            height={chartSize.compact}
+            header={header}
+          />
         ) : (
           <Blank icon="calendar-clear-outline" message={`No sessions in the last ${DAYS} days.`} />
         )}

@@ -136,10 +136,35 @@ test('during play, the risk is losing all that is bought in', () => {
   );
 });
 
+test('the line names every limit, present periods before past ones', () => {
+  const ledger = today([], { daily: 100, weekly: 200, monthly: 300, hours: 1 });
+  expect(saving(ledger, { result: -250, end: NOW - DAY }).line).toBe(
+    '$50.00 over your weekly loss limit · past your length and daily limits · near your monthly limit',
+  );
+});
+
+test('the floor is near when one more such loss would cross it', () => {
+  const lineAfter = (result) => saving(today([], { floor: 900 }), { result }).line;
+  expect([-50, -51, 10].map(lineAfter)).toEqual([
+    undefined,
+    'Near your stop-loss floor of $900.00',
+    undefined,
+  ]);
+});
+
+test.each([{ daily: 100 }, { floor: 900 }])(
+  'playing on past %j is not put as a mere risk',
+  (limits) => {
+    const toneAfter = (result) =>
+      riskWarning(evaluateBust(today([result], limits), NOW, aRunningSession()), formats).tone;
+    expect([-100, -101].map(toneAfter)).toEqual(['amber', 'loss']);
+  },
+);
+
 describe('the limits form', () => {
   const submit = (values, stored = someLimits()) =>
     limitsFormSchema(stored, formats.money).safeParse({
-      ...limitsValuesOf(stored, formats.money),
+      ...limitsValuesOf(stored, formats),
       ...values,
     });
 

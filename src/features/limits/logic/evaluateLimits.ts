@@ -22,6 +22,8 @@ export interface Standing {
   level: Level;
   /** The change leaves this limit worse off than it was. */
   isWorsened: boolean;
+  /** It was exceeded before the change. */
+  wasOver?: boolean;
   /** The session counts towards this limit. */
   isInvolved: boolean;
   period?: Period;
@@ -46,7 +48,7 @@ const LOSS_PERIODS: [LimitKind, (instantMs: number, weekStartsOn: Weekday) => Pe
 ];
 
 /** A limit's value, or null while it is off. */
-export function limitInForce(limits: Limits, kind: LimitKind): number | null {
+function limitInForce(limits: Limits, kind: LimitKind): number | null {
   return limits.enabled[kind] ? limits[LIMIT_FIELDS[kind]] : null;
 }
 
@@ -84,6 +86,7 @@ function lossStandings(ledger: Ledger, nowMs: number, prospect?: Prospect): Stan
         period,
         ...measure(Math.max(0, -net), allowed),
         isWorsened: change < 0,
+        wasOver: change - net > allowed,
         isInvolved: contains(period, endMs),
         isPast: period !== current,
       };
@@ -117,7 +120,9 @@ function floorStanding(ledger: Ledger, prospect?: Prospect): Standing[] {
       used,
       allowed,
       excess,
-      level: levelOf(excess, false),
+      // A floor has no 80%. It is near when one more loss of this size would cross it.
+      level: levelOf(excess, excess > change),
+      wasOver: excess + change > 0,
       isWorsened: change < 0,
       isInvolved: true,
     },
@@ -164,7 +169,10 @@ export function moneyBreaches(standings: Standing[]): Standing[] {
 /** What is worth a word about this session, gravest first. */
 export function cautions(standings: Standing[]): Standing[] {
   const relevant = standings.filter(({ isInvolved, isWorsened }) => isInvolved || isWorsened);
+  const presentFirst = relevant.sort(
+    (a, b) => Number(a.isPast ?? false) - Number(b.isPast ?? false),
+  );
   return ['over', 'reached', 'near'].flatMap((level) =>
-    relevant.filter((standing) => standing.level === level),
+    presentFirst.filter((standing) => standing.level === level),
   );
 }

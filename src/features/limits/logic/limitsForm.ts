@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { complainTo } from '@/features/ledger/logic/fieldSchemas';
 import {
   LIMIT_FIELDS,
+  LIMIT_KINDS,
   type LimitKind,
   type Limits,
   limitsSchema,
@@ -10,16 +11,15 @@ import {
 import { describeAmountProblem } from '@/money/amountText';
 import type { MoneyFormat } from '@/money/moneyFormat';
 import { withLatinDigits } from '@/text/digits';
-
-export const LIMIT_KINDS = Object.keys(LIMIT_FIELDS) as LimitKind[];
+import type { Formats } from '@/text/formats';
 
 export type LimitsValues = Record<LimitKind, string> & Record<`${LimitKind}On`, boolean>;
 
-export function limitsValuesOf(limits: Limits, money: MoneyFormat): LimitsValues {
+export function limitsValuesOf(limits: Limits, { money, numbers }: Formats): LimitsValues {
   const values = {} as LimitsValues;
   for (const kind of LIMIT_KINDS) {
     const value = limits[LIMIT_FIELDS[kind]];
-    const toText = kind === 'sessionLength' ? String : money.editable;
+    const toText = kind === 'sessionLength' ? numbers.plain : money.editable;
     values[kind] = value === null ? '' : toText(value);
     values[`${kind}On`] = limits.enabled[kind];
   }

@@ -14,6 +14,14 @@ export const LIMIT_NAMES: Record<LimitKind, string> = {
   stopLoss: 'Stop-loss floor',
 };
 
+const SHORT_NAMES: Record<LimitKind, string> = {
+  daily: 'daily',
+  weekly: 'weekly',
+  monthly: 'monthly',
+  sessionLength: 'length',
+  stopLoss: 'stop-loss',
+};
+
 const LEVEL_NAMES: Record<Level, string> = {
   under: 'Within limit',
   near: 'Near limit',
@@ -24,6 +32,10 @@ const LEVEL_NAMES: Record<Level, string> = {
 export interface Warning {
   text: string;
   tone: 'amber' | 'loss';
+}
+
+function listed(items: string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
 }
 
 function quantity({ kind }: Standing, value: number, { money }: Formats): string {
@@ -76,7 +88,21 @@ export function describeReset({ endMs }: Period, { dates }: Formats, nowMs: numb
 function describeCaution(standing: Standing, formats: Formats): string {
   if (standing.level === 'over') return describeExcess(standing, formats);
   const where = `${standing.level === 'near' ? 'Near' : 'At'} ${yourLimit(standing)}`;
-  return standing.kind === 'stopLoss' ? where : `${where}: ${usage(standing, formats)}`;
+  return standing.kind === 'stopLoss'
+    ? `${where} of ${formats.money.amount(standing.allowed)}`
+    : `${where}: ${usage(standing, formats)}`;
+}
+
+/** "past your weekly and length limits". */
+function describeOthers(others: Standing[], level: Level, word: string): string | false {
+  const names = [
+    ...new Set(
+      others.filter((other) => other.level === level).map(({ kind }) => SHORT_NAMES[kind]),
+    ),
+  ];
+  return (
+    names.length > 0 && `${word} your ${listed(names)} ${names.length > 1 ? 'limits' : 'limit'}`
+  );
 }
 
 /** One line on where a result leaves the limits, for the form and its toast. */
@@ -92,16 +118,19 @@ export function resultWarning(
     text: dotted(
       gravest.isPast && describeScope(gravest, formats, nowMs),
       describeCaution(gravest, formats),
-      others.length > 0 && `${formats.numbers.counted(others.length, 'more limit')} to watch`,
+      describeOthers(others, 'over', 'past'),
+      describeOthers(others, 'reached', 'at'),
+      describeOthers(others, 'near', 'near'),
     ),
   };
 }
 
 /** What losing everything in play would do, given the standings after a bust. */
 export function riskWarning(standings: Standing[], formats: Formats): Warning | undefined {
-  const excesses = moneyBreaches(standings).map((standing) => describeExcess(standing, formats));
-  const last = excesses.pop();
-  if (!last) return undefined;
-  const list = excesses.length > 0 ? `${excesses.join(', ')} and ${last}` : last;
-  return { tone: 'amber', text: `Losing what you are in for would put you ${list}.` };
+  const crossed = moneyBreaches(standings);
+  if (crossed.length === 0) return undefined;
+  const text = `Losing what you are in for would put you ${listed(crossed.map((standing) => describeExcess(standing, formats)))}.`;
+  return crossed.some(({ wasOver }) => wasOver)
+    ? { tone: 'loss', text: `You are already past a limit. ${text}` }
+    : { tone: 'amber', text };
 }

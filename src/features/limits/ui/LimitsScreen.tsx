@@ -1,5 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
@@ -16,18 +16,13 @@ import { Panel } from '@/components/Panel';
 import { Aside } from '@/components/Text';
 import { useToast } from '@/components/toast';
 import { setLimits } from '@/features/ledger/logic/changes';
-import type { LimitKind } from '@/features/ledger/logic/schemas';
-import { useLedger, useLedgerStore } from '@/features/ledger/state/useLedger';
+import { LIMIT_KINDS, type LimitKind } from '@/features/ledger/logic/schemas';
+import { useLedgerStore } from '@/features/ledger/state/useLedger';
 import { useFormats } from '@/hooks/useFormats';
 import { useUnloadGuard } from '@/hooks/useUnloadGuard';
 import { useWrite } from '@/hooks/useWrite';
 
-import {
-  LIMIT_KINDS,
-  limitsFormSchema,
-  type LimitsValues,
-  limitsValuesOf,
-} from '../logic/limitsForm';
+import { limitsFormSchema, type LimitsValues, limitsValuesOf } from '../logic/limitsForm';
 import { LIMIT_NAMES } from '../logic/wording';
 
 const DETAILS: Record<LimitKind, string> = {
@@ -46,6 +41,9 @@ function LimitEditor({ form, kind }: { form: Form<LimitsValues>; kind: LimitKind
     name: `${kind}On`,
   }).field;
   const field = { form, name: kind, label: LIMIT_NAMES[kind] };
+  useEffect(() => {
+    if (isOn && form.getValues(kind) === '') form.setFocus(kind);
+  }, [isOn, form, kind]);
   return (
     <Panel style={layout.closeStack}>
       <SwitchRow label={LIMIT_NAMES[kind]} detail={DETAILS[kind]} isOn={isOn} onChange={onChange} />
@@ -60,13 +58,13 @@ function LimitEditor({ form, kind }: { form: Form<LimitsValues>; kind: LimitKind
 export function LimitsScreen(): ReactNode {
   const navigation = useNavigation();
   const store = useLedgerStore();
-  const stored = useLedger((ledger) => ledger.limits);
-  const { money } = useFormats();
+  const [opened] = useState(() => store.current().limits);
+  const formats = useFormats();
   const showToast = useToast();
   const write = useWrite();
   const form = useCheckedForm(
-    () => limitsValuesOf(stored, money),
-    () => limitsFormSchema(stored, money),
+    () => limitsValuesOf(opened, formats),
+    () => limitsFormSchema(opened, formats.money),
   );
   const [heldExit, setHeldExit] = useState<NavigationAction>();
 
@@ -79,8 +77,8 @@ export function LimitsScreen(): ReactNode {
   });
 
   async function save(): Promise<void> {
-    await form.handleSubmit(async (limits) => {
-      if (!(await write.attempt(() => store.apply(setLimits, limits)))) return;
+    await form.handleSubmit(async (edited) => {
+      if (!(await write.attempt(() => store.apply(setLimits, { edited, opened })))) return;
       isSaved.current = true;
       showToast({ text: 'Limits saved' });
       if (navigation.isFocused()) navigation.goBack();

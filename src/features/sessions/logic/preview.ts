@@ -46,7 +46,8 @@ export function previewSave(
   const before = task.kind === 'edit' ? playOf(task.record) : undefined;
   const after = {
     endMs: values.endAt ? Date.parse(values.endAt) : nowMs,
-    durationMs: durationOf(values) ?? 0,
+    // Until there is a result, the length is only the form's default.
+    durationMs: resultMinor === null ? 0 : (durationOf(values) ?? 0),
     resultMinor: resultMinor ?? before?.resultMinor ?? 0,
   };
   const standings = evaluateLimits(ledger, nowMs, { after, before });

@@ -4,7 +4,7 @@ import { toIso, wallClockText } from '@/time/instants';
 import { aLedger, aRunningSession, aSession, DAY, HOUR, NOW } from '@test/builders';
 
 import { sessionFormSchema } from './sessionForm';
-import { durationOf, moveStart } from './sessionTimes';
+import { durationOf, moveStart, withLength } from './sessionTimes';
 import { initialValuesFor } from './sheetTask';
 
 const money = createMoneyFormat('en-US', 'USD', 2);
@@ -124,6 +124,17 @@ test.each([
     NOW,
   );
   expect(wallClockText(Date.parse(endAt))).toBe(`2027-${newEnd}`);
+});
+
+test('a time that the player set stays where it is', () => {
+  const lastNight = times('2027-01-08T20:00', '2027-01-09T01:00');
+  expect(withLength(times('2027-01-08T23:00', '2027-01-09T01:00'), 5, NOW)).toEqual(lastNight);
+  expect(withLength(times('2027-01-08T20:00', '2027-01-08T10:25'), 5, NOW, 'start')).toEqual(
+    lastNight,
+  );
+  expect(
+    moveStart(times('2027-01-09T00:25', '2027-01-09T01:00'), lastNight.startAt, NOW, 'end'),
+  ).toEqual(lastNight);
 });
 
 test('cashing out ends now, at least a minute on, and past 72 hours has no end', () => {

@@ -2,8 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { MAX_SESSION_MS } from '@/features/ledger/logic/sessionSchemas';
-import { HOUR_MS, MINUTE_MS } from '@/time/duration';
-import { floorToMinute, toIso } from '@/time/instants';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/time/duration';
+import { floorToMinute, toIso, wallClockText } from '@/time/instants';
 
 /** ISO instants, or '' for an empty field. */
 export interface Times {
@@ -13,8 +13,7 @@ export interface Times {
 
 const DEFAULT_HOURS = 2;
 
-/** A length moves the start, since the end is usually now. */
-export function lasting(hours: number, endMs: number): Times {
+function lasting(hours: number, endMs: number): Times {
   return { startAt: toIso(endMs - hours * HOUR_MS), endAt: toIso(endMs) };
 }
 
@@ -29,14 +28,42 @@ export function durationOf({ startAt, endAt }: Times): number | null {
   return durationMs > 0 && durationMs <= MAX_SESSION_MS ? durationMs : null;
 }
 
+/** The end of a session whose time of day is known, because the player set it or it was clocked. */
+export type Anchor = 'start' | 'end' | undefined;
+
+export function isAnotherTimeOfDay(before: string, after: string): boolean {
+  const timeOfDay = (instant: string): string =>
+    instant && wallClockText(Date.parse(instant)).slice(-5);
+  return timeOfDay(before) !== timeOfDay(after);
+}
+
+/** A length moves the start, unless the start is what the player is sure of. */
+export function withLength(
+  { startAt, endAt }: Times,
+  hours: number,
+  nowMs: number,
+  anchor?: Anchor,
+): Times {
+  if (startAt && (anchor === 'start' || !endAt))
+    return lasting(hours, Date.parse(startAt) + hours * HOUR_MS);
+  return lasting(hours, endAt ? Date.parse(endAt) : floorToMinute(nowMs));
+}
+
 /** A start on another date carries the end along. A start at another time leaves it. */
-export function moveStart(times: Times, startAt: string, nowMs: number): Times {
+export function moveStart(times: Times, startAt: string, nowMs: number, anchor?: Anchor): Times {
   const durationMs = durationOf(times);
   const startMs = Date.parse(startAt);
   const endMs = Date.parse(times.endAt);
   const days = differenceInCalendarDays(startMs, Date.parse(times.startAt));
   const endStays = { startAt, endAt: times.endAt };
   if (durationMs === null || !days) return endStays;
+  if (
+    anchor === 'end' &&
+    isAnotherTimeOfDay(times.startAt, startAt) &&
+    startMs < endMs &&
+    endMs - startMs < DAY_MS
+  )
+    return endStays;
 
   const carriedMs = addDays(endMs, days).getTime();
   // Moving an overnight start past midnight shortens the session; it does not end it tomorrow.

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import type { Timeline } from '@/features/ledger/logic/timeline';
 import { totalsOf } from '@/features/ledger/logic/totals';
@@ -16,7 +17,7 @@ export function NetResult({
 }): ReactNode {
   const { netMinor } = totalsOf(plays);
   return (
-    <Text variant={variant} tone={toneOfResult(netMinor)}>
+    <Text variant={variant} tone={toneOfResult(netMinor)} style={layout.toEnd}>
       {useFormats().money.result(netMinor)}
     </Text>
   );

@@ -36,14 +36,20 @@ export const SessionRow = memo(function SessionRow({ play }: { play: Play }): Re
   return (
     <RecordRow
       icon={ICONS[session.pokerType ?? session.casinoGame ?? 'other']}
-      title={gameTitle(session)}
+      // A tournament is known by its buy-in, as a cash game is by its stakes.
+      title={
+        session.tournamentFormat
+          ? `${money.brief(play.buyInMinor)} ${gameTitle(session)}`
+          : gameTitle(session)
+      }
       detail={dotted(
         when,
-        describeFinish(session, numbers) ?? location ?? VENUE_NAMES[session.venueMode],
+
+        location ?? VENUE_NAMES[session.venueMode],
       )}
       amount={money.result(play.resultMinor)}
       amountTone={toneOfResult(play.resultMinor)}
-      underAmount={formatDuration(play.durationMs)}
+      underAmount={describeFinish(session, numbers) ?? formatDuration(play.durationMs)}
       onPress={() => navigation.navigate('Session', { id: session.id })}
     />
   );

@@ -70,7 +70,9 @@ function SessionFacts({ session }: { session: Session }): ReactNode {
       {session.notes !== '' && (
         <Section title="Notes">
           <Panel>
-            <Text selectable>{session.notes}</Text>
+            <Text selectable style={{ writingDirection: 'auto' }}>
+              {session.notes}
+            </Text>
           </Panel>
         </Section>
       )}

@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { applyFilter, NO_FILTER } from '@/features/filters/logic/filter';
 import { splitBy, timelineOf } from '@/features/ledger/logic/timeline';

@@ -138,7 +138,7 @@ function runFigures(plays: Timeline, { money, numbers, dates }: Formats, nowMs: 
       label: 'Largest streak total',
       value: largest ? money.result(largest.totalMinor) : NO_VALUE,
       sign: largest?.totalMinor,
-      context: [span(largest), largest && `in ${wins(largest)}`],
+      context: [span(largest), largest && `from ${wins(largest)}`],
       explanation: 'The most you won over one unbroken run of winning sessions.',
     },
     {

@@ -21,7 +21,7 @@ function RebuyPill({ form, task }: Props): ReactNode {
   const { money } = useFormats();
   const total = money.parse(useWatch({ control: form.control, name: 'buyIn' }));
   const [lastRebuy, setLastRebuy] = useState(() =>
-    task.kind === 'cashOut' || task.kind === 'correct'
+    task.kind === 'cashOut'
       ? { each: task.record.firstBuyInMinor, total: task.record.buyInMinor }
       : undefined,
   );
@@ -74,7 +74,8 @@ export function AmountFields({ form, task }: Props): ReactNode {
         )}
       </View>
       <View style={layout.wrap}>
-        <RebuyPill form={form} task={task} />
+        {/* During play a rebuy goes through the Dashboard, which asks about limits. */}
+        {task.kind !== 'correct' && <RebuyPill form={form} task={task} />}
         {!isRunning && (
           <Pill label="Busted" style={layout.toEnd} onPress={() => fill(form, { cashOut: '0' })} />
         )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -11,7 +11,13 @@ import { useServices } from '@/hooks/useServices';
 import { formatDuration, HOUR_MS } from '@/time/duration';
 
 import { fill, type SessionForm } from './form';
-import { defaultTimes, durationOf, lasting, moveStart } from '../../logic/sessionTimes';
+import {
+  type Anchor,
+  durationOf,
+  isAnotherTimeOfDay,
+  moveStart,
+  withLength,
+} from '../../logic/sessionTimes';
 import type { SheetTask } from '../../logic/sheetTask';
 
 const USUAL_HOURS = [1, 2, 3, 4, 5, 6, 8, 10, 12];
@@ -22,17 +28,24 @@ export function TimeFields({ form, task }: { form: SessionForm; task: SheetTask 
     control: form.control,
     name: ['isRunning', 'startAt', 'endAt'],
   });
+  const [anchor, setAnchor] = useState<Anchor>(task.kind === 'cashOut' ? 'start' : undefined);
   const durationMs = durationOf({ startAt, endAt });
 
   function pickStart(picked: string): void {
-    fill(form, isRunning ? { startAt: picked } : moveStart({ startAt, endAt }, picked, now()));
+    fill(
+      form,
+      isRunning ? { startAt: picked } : moveStart({ startAt, endAt }, picked, now(), anchor),
+    );
+    if (isAnotherTimeOfDay(startAt, picked)) setAnchor('start');
+  }
+
+  function pickEnd(picked: string): void {
+    fill(form, { endAt: picked });
+    setAnchor('end');
   }
 
   function pickLength(hours: number): void {
-    const startMs = Date.parse(startAt || defaultTimes(now()).startAt);
-    // A running session's start was clocked, so there it is the end that needs correcting.
-    const keepsEnd = endAt !== '' && task.kind !== 'cashOut';
-    fill(form, lasting(hours, keepsEnd ? Date.parse(endAt) : startMs + hours * HOUR_MS));
+    fill(form, withLength({ startAt, endAt }, hours, now(), anchor));
   }
 
   return (
@@ -57,6 +70,7 @@ export function TimeFields({ form, task }: { form: SessionForm; task: SheetTask 
             form={form}
             name="endAt"
             label="End"
+            onPick={pickEnd}
             mode="datetime"
             fallbackMs={Date.parse(startAt) || undefined}
             style={layout.half}

@@ -27,9 +27,13 @@ export function UsualGames({ form, ledger }: { form: SessionForm; ledger: Ledger
           mostLines={2}
           isOn={key === chosenKey}
           style={{ maxWidth: games.length > 1 ? width * WIDEST_SHARE : width }}
-          onPress={() =>
-            key !== chosenKey && fill(form, { ...table, buyIn: money.editable(buyInMinor) })
-          }
+          onPress={() => {
+            // An amount that the player typed is not a habit to be replaced.
+            const keepsBuyIn =
+              key === chosenKey ||
+              (form.getFieldState('buyIn').isDirty && form.getValues('buyIn') !== '');
+            fill(form, keepsBuyIn ? table : { ...table, buyIn: money.editable(buyInMinor) });
+          }}
         />
       ))}
     </PillStrip>

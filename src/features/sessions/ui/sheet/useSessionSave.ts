@@ -39,7 +39,7 @@ export function useSessionSave(
 
   async function save(submission: SessionSubmission, warning?: Warning): Promise<void> {
     setQuestion(undefined);
-    const entered = { ...submission, id };
+    const entered = { ...submission, id, opened: task.record };
     const isStored = await write.attempt(() =>
       entered.isRunning
         ? store.apply(saveRunningSession, entered)

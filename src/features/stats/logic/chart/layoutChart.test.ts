@@ -1,5 +1,5 @@
 import { extent, group, pairs, range } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { timelineOf } from '@/features/ledger/logic/timeline';
 import { createFormats } from '@/text/formats';

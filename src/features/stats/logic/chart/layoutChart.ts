@@ -13,6 +13,8 @@ export interface ChartFrame {
   /** Of the plot alone. */
   height: number;
   measure: MeasureLabel;
+  /** Where the date axis begins, when that is not with the first session. */
+  fromMs?: number;
 }
 
 export interface ChartLayout extends Pick<ChartFrame, 'width' | 'height'> {
@@ -32,10 +34,10 @@ const PIXELS_PER_MONEY_TICK = 38;
 export function layoutChart(
   plays: Timeline,
   axis: Axis,
-  { width, height, measure }: ChartFrame,
+  { width, height, measure, fromMs }: ChartFrame,
   formats: Formats,
 ): ChartLayout {
-  const trend = trendOf(plays, axis);
+  const trend = trendOf(plays, axis, fromMs);
   const { lowest, highest, positions } = trend;
 
   const oneUnit = 10 ** formats.money.digits;
@@ -44,6 +46,12 @@ export function layoutChart(
     height - INSET,
     INSET,
   ]).nice(tickCount);
+  // A slight dip across zero does not earn a whole step of the axis.
+  const [floor = 0, ceiling = 0] = y.domain();
+  y.domain([
+    lowest < 0 && lowest > floor / 4 ? lowest : floor,
+    highest > 0 && highest < ceiling / 4 ? highest : ceiling,
+  ]);
   const moneyTicks = y
     .ticks(tickCount)
     .filter(Number.isInteger)

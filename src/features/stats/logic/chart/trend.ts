@@ -15,11 +15,11 @@ export interface Trend {
   highest: number;
 }
 
-export function trendOf(plays: Timeline, axis: Axis): Trend {
+export function trendOf(plays: Timeline, axis: Axis, fromMs?: number): Trend {
   const positions = new Float64Array(plays.length + 1);
   const totals = new Float64Array(plays.length + 1);
   let [point, total, lowest, highest, playedMs] = [0, 0, 0, 0, 0];
-  let earliestMs = plays[0]?.startMs ?? 0;
+  let earliestMs = fromMs ?? plays[0]?.startMs ?? 0;
   for (const play of plays) {
     totals[++point] = total += play.resultMinor;
     if (total < lowest) lowest = total;

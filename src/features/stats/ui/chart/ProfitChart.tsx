@@ -12,26 +12,25 @@ import { estimateWidth } from '@/theme/type';
 import { Plot } from './Plot';
 import { Scrubber } from './Scrubber';
 import { Crosshair, describeMark, Tooltip } from './Tooltip';
-import { layoutChart } from '../../logic/chart/layoutChart';
+import { type ChartFrame, layoutChart } from '../../logic/chart/layoutChart';
 import { type Axis, nearestPoint } from '../../logic/chart/trend';
 
-interface Props {
+interface Props extends Pick<ChartFrame, 'height' | 'fromMs'> {
   plays: Timeline;
   axis: Axis;
-  height: number;
   /** Fills the strip above the plot, which the tooltip covers. */
   header: ReactNode;
 }
 
 const measure = (label: string): number => estimateWidth(label, 'tiny');
 
-export function ProfitChart({ plays, axis, height, header }: Props): ReactNode {
+export function ProfitChart({ plays, axis, height, fromMs, header }: Props): ReactNode {
   const formats = useFormats();
   const { money, numbers } = formats;
   const width = insidePanel(useContentWidth());
   const chart = useMemo(
-    () => layoutChart(plays, axis, { width, height, measure }, formats),
-    [plays, axis, width, height, formats],
+    () => layoutChart(plays, axis, { width, height, measure, fromMs }, formats),
+    [plays, axis, width, height, fromMs, formats],
   );
   const { trend, x } = chart;
 
