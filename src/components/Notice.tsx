@@ -25,8 +25,6 @@ export function Notice({ text, tone, role = 'status' }: Props): ReactNode {
   );
 }
 
-
-
 export function WriteFailure({ write }: { write: Write }): ReactNode {
   return write.hasFailed && <Notice role="alert" tone="loss" text="Couldn't save; try again" />;
 }

@@ -106,6 +106,7 @@ export function Sheet({
       overlayColor={palette.scrim}
       defaultOverlayOpacity={1}
       backdropProps={{ ...BACKDROP, onPress: () => takesTaps && requestClose() }}
+      initialTranslateFactor={motion.sheetTravel}
       openAnimationConfig={OPENING}
       closeAnimationConfig={CLOSING}
       containerStyle={isTall ? styles.tallSheet : styles.sheet}

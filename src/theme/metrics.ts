@@ -29,4 +29,10 @@ export const chartSize = { compact: 108, full: 186, tooltipBesideTotal: 180, axi
 
 export const opacity = { wash: 0.14, band: 0.5, disabled: 0.4, pressed: 0.8 } as const;
 
-export const motion = { quickMs: 150, calmMs: 250, pressedScale: 0.97 } as const;
+export const motion = {
+  quickMs: 150,
+  calmMs: 250,
+  pressedScale: 0.97,
+  /** A sheet rises by only this share of the window, so its fields show in the first frame. */
+  sheetTravel: 0.4,
+} as const;

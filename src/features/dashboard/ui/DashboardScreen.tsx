@@ -9,6 +9,7 @@ import { LossLimitsPanel } from '@/features/limits/ui/LossLimitsPanel';
 import { NoSessions } from '@/features/sessions/ui/NoSessions';
 import { RunningPanel } from '@/features/sessions/ui/running/RunningPanel';
 import { useToday } from '@/hooks/clock';
+import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFormats } from '@/hooks/useFormats';
 
 import { BankrollPanel } from './BankrollPanel';
@@ -20,6 +21,8 @@ export function DashboardScreen(): ReactNode {
   const ledger = useWholeLedger();
   const timeline = useTimeline();
   const standings = evaluateLimits(ledger, today);
+  // At launch the balance, the limits and + come first, and the chart's code loads after them.
+  const isWhole = useAfterPaint(true);
   return (
     <PageScroll>
       <PageTitle title="Antebook" beside={<Aside>{dates.as('weekdayDayMonth', today)}</Aside>} />
@@ -27,7 +30,7 @@ export function DashboardScreen(): ReactNode {
       {ledger.runningSession && <RunningPanel running={ledger.runningSession} />}
       <BankrollPanel />
       <LossLimitsPanel standings={standings} />
-      {timeline.length > 0 ? <RecentPlay timeline={timeline} /> : <NoSessions />}
+      {timeline.length > 0 ? isWhole && <RecentPlay timeline={timeline} /> : <NoSessions />}
     </PageScroll>
   );
 }

@@ -1,28 +1,20 @@
-import { memo, type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { FormSheet } from '@/components/form/FormSheet';
-import { TextField } from '@/components/form/TextField';
 import { useCheckedForm } from '@/components/form/useCheckedForm';
 import type { SheetHandle } from '@/components/Sheet';
-import type { Ledger } from '@/features/ledger/logic/schemas';
 import { useLedgerStore } from '@/features/ledger/state/useLedger';
 import { BreachDialog } from '@/features/limits/ui/BreachDialog';
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
 
 import { sessionFormSchema } from '../../logic/sessionForm';
 import { initialValuesFor, type SheetTask } from '../../logic/sheetTask';
 import { RemoveSessionButton } from '../RemoveSessionButton';
-import { AmountFields } from './AmountFields';
-import type { SessionForm } from './form';
-import { GameFields } from './GameFields';
-import { PlaceFields } from './PlaceFields';
 import { PlayingNowPill } from './PlayingNowPill';
 import { SaveBar } from './SaveBar';
-import { TimeFields } from './TimeFields';
+import { SessionFields } from './SessionFields';
 import { useSessionSave } from './useSessionSave';
-import { UsualGames } from './UsualGames';
 
 const TITLES = {
   new: 'New session',
@@ -30,31 +22,6 @@ const TITLES = {
   correct: 'Running session',
   cashOut: 'Cash out',
 };
-
-interface FieldsProps {
-  form: SessionForm;
-  task: SheetTask;
-  ledger: Ledger;
-}
-
-const Fields = memo(function Fields({ form, task, ledger }: FieldsProps): ReactNode {
-  // The lower fields start under the keypad, so the upper ones need not wait for them.
-  const isWhole = useAfterPaint(true);
-  return (
-    <>
-      {task.kind === 'new' && <UsualGames form={form} ledger={ledger} />}
-      <AmountFields form={form} task={task} />
-      <TimeFields form={form} task={task} />
-      {isWhole && (
-        <>
-          <GameFields form={form} ledger={ledger} />
-          <PlaceFields form={form} ledger={ledger} />
-          <TextField form={form} name="notes" label="Notes" placeholder="Optional" multiline />
-        </>
-      )}
-    </>
-  );
-});
 
 export function SessionSheet({
   task,
@@ -98,7 +65,7 @@ export function SessionSheet({
       }
       dialog={question && <BreachDialog {...question} />}
     >
-      <Fields form={form} task={task} ledger={ledger} />
+      <SessionFields form={form} task={task} ledger={ledger} />
       {task.record && <RemoveSessionButton record={task.record} onRemoved={close} />}
     </FormSheet>
   );

@@ -1,24 +1,9 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import ActionSheet from 'react-native-actions-sheet';
-
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 
 import { SessionSheet } from './SessionSheet';
+import { SheetRehearsal } from './SheetRehearsal';
 import type { SheetTask } from '../../logic/sheetTask';
 import { SessionSheetContext } from '../../state/sessionSheet';
-
-function SheetLibraries(): ReactNode {
-  useForm();
-  return <ActionSheet keyboardHandlerEnabled={false} drawUnderStatusBar={false} />;
-}
-
-/** Draws nothing. It loads the sheet's libraries once the first screen is up, ahead of the first tap. */
-function WarmUp(): ReactNode {
-  return useAfterPaint(true) && <SheetLibraries />;
-}
-
-const WARM_UP = <WarmUp />;
 
 export function SessionSheetHost({ children }: { children: ReactNode }): ReactNode {
   const [task, setTask] = useState<SheetTask>();
@@ -26,7 +11,7 @@ export function SessionSheetHost({ children }: { children: ReactNode }): ReactNo
   return (
     <SessionSheetContext value={open}>
       {children}
-      {WARM_UP}
+      <SheetRehearsal />
       {task && <SessionSheet task={task} onClosed={() => setTask(undefined)} />}
     </SessionSheetContext>
   );

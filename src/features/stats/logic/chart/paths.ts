@@ -1,6 +1,6 @@
 import { bisectLeft } from 'd3-array';
 import type { ScaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
+import { line } from 'd3-shape';
 
 import type { Trend } from './trend';
 
@@ -14,7 +14,6 @@ export interface SidePaths {
 
 /** Of each pixel column: the first, lowest, highest and last point, which draw the same line. */
 export function visiblePoints({ positions, totals }: Trend, x: Scale): number[] {
-  const total = (point: number): number => totals[point] ?? 0;
   const kept: number[] = [];
   const keep = (point: number): unknown => point !== kept.at(-1) && kept.push(point);
 
@@ -24,8 +23,9 @@ export function visiblePoints({ positions, totals }: Trend, x: Scale): number[] 
     let lowest = first;
     let highest = first;
     for (let point = first + 1; point < next; point++) {
-      if (total(point) < total(lowest)) lowest = point;
-      if (total(point) > total(highest)) highest = point;
+      const total = totals[point] ?? 0;
+      if (total < (totals[lowest] ?? 0)) lowest = point;
+      else if (total > (totals[highest] ?? 0)) highest = point;
     }
     [first, Math.min(lowest, highest), Math.max(lowest, highest), next - 1].forEach(keep);
   }
@@ -50,11 +50,14 @@ export function trendPaths(trend: Trend, x: Scale, y: Scale): Record<'gain' | 'l
       trend.totals[point] ?? 0,
     ]),
   );
-  const xOf = (corner: Corner): number => corner[0];
-  const yOf = (corner: Corner): number => y(corner[1]);
-  const side = (isOnSide: (corner: Corner) => boolean): SidePaths => ({
-    line: line(xOf, yOf).defined(isOnSide).digits(1)(corners) ?? '',
-    area: area(xOf, y(0), yOf).defined(isOnSide).digits(1)(corners) ?? '',
-  });
+  const draw = line<Corner>(
+    (corner) => corner[0],
+    (corner) => y(corner[1]),
+  ).digits(1);
+  function side(isOnSide: (corner: Corner) => boolean): SidePaths {
+    const path = draw.defined(isOnSide)(corners) ?? '';
+    // Every stretch starts on the zero line and all but the last end on it, so they fill as drawn.
+    return { line: path, area: `${path}V${y(0)}` };
+  }
   return { gain: side(([, total]) => total >= 0), loss: side(([, total]) => total <= 0) };
 }
