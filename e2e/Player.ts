@@ -110,10 +110,11 @@ export class Player {
     await this.confirm('Erase');
   }
 
-  /** Opens a sheet, and waits for the field that it focuses. */
+  /** Opens a sheet, and waits until it has focused a field and takes taps. */
   async openSheet(button = 'New session') {
     await this.tap(button);
     await expect(this.page.locator('input:focus')).toBeInViewport();
+    await this.button('Close').hover({ trial: true });
   }
 
   async enterSession({ choices = [], length, ...fields }) {
