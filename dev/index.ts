@@ -7,8 +7,9 @@ import { processTurns } from '@/platform/storageTurns';
 import { registerRootComponent } from 'expo';
 import { createElement, type ReactNode, Suspense, use } from 'react';
 
-import { sampleLedger } from './sampleLedger';
 import { MemoryStorage } from '../test/memoryStorage';
+
+import { sampleLedger } from './sampleLedger';
 
 const services = {
   ...createDeviceServices(),

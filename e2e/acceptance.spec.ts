@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { aLedger, aSession, casino, dailySessions } from '../test/builders';
+
+import { expect, test } from './fixtures';
 
 const RED = 'rgb(255, 123, 112)';
 const holdemWin = aSession({ result: 150, hours: 3 });

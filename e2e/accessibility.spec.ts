@@ -1,8 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { aLedger, dailySessions } from '../test/builders';
+
 import { expect, test } from './fixtures';
 import { TOURS } from './tour';
-import { aLedger, dailySessions } from '../test/builders';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 

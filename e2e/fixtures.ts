@@ -1,7 +1,8 @@
 import { expect, test as base } from '@playwright/test';
 
-import { Player } from './Player';
 import { NOW } from '../test/builders';
+
+import { Player } from './Player';
 
 export { expect };
 

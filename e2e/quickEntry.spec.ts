@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { aLedger, aLocation, aRunningSession, aSession, casino, DAY, NOW } from '../test/builders';
+
+import { expect, test } from './fixtures';
 
 const riverside = aLocation('Riverside Casino');
 const played = (daysAgo, fields) =>

@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { aLedger, aRunningSession } from '../test/builders';
+
+import { expect, test } from './fixtures';
 
 test('a running session keeps time across a relaunch, warns on length, and is cashed out', async ({
   player,

@@ -1,7 +1,8 @@
+import { aBackup, aLedger, dailySessions } from '../test/builders';
+
 import { damageStoredSessions, fillStorage } from './faults';
 import { expect, test } from './fixtures';
 import { Player } from './Player';
-import { aBackup, aLedger, dailySessions } from '../test/builders';
 
 const ledger = aLedger({ sessions: dailySessions([10, 20]) });
 const stored = (page) => page.evaluate(() => ({ ...localStorage }));

@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { aLedger, aLocation, dailySessions } from '../test/builders';
+
+import { expect, test } from './fixtures';
 
 test('adjustments are added, edited and deleted', async ({ player }) => {
   await player.onboard();

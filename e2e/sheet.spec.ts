@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { aLedger, aLocation, aSession, dailySessions } from '../test/builders';
+
+import { expect, test } from './fixtures';
 
 const regular = aLedger({ sessions: dailySessions([0]) });
 

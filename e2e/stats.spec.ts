@@ -1,5 +1,6 @@
-import { expect, test } from './fixtures';
 import { aLedger, aLocation, aSession, casino, dailySessions } from '../test/builders';
+
+import { expect, test } from './fixtures';
 
 async function openStats(player, ledger) {
   await player.startWith(aLedger(ledger));

@@ -1,4 +1,3 @@
-import { damageStoredSessions, fillStorage } from './faults';
 import {
   aBackup,
   aLedger,
@@ -9,6 +8,8 @@ import {
   dailySessions,
   tournament,
 } from '../test/builders';
+
+import { damageStoredSessions, fillStorage } from './faults';
 
 const longName = aLocation('The Grand Riverside Hotel, Resort and Casino by the Old Quay');
 const there = { locationId: longName.id };

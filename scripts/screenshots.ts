@@ -3,10 +3,11 @@ import { execFileSync } from 'node:child_process';
 
 import { chromium } from '@playwright/test';
 
-import { launchOptions, phone } from './chromium.mjs';
-import { serve } from './serve.mjs';
 import { Player } from '../e2e/Player';
 import { NOW } from '../test/builders';
+
+import { launchOptions, phone } from './chromium.mjs';
+import { serve } from './serve.mjs';
 
 async function main() {
   execFileSync(process.execPath, ['../scripts/expo.mjs', 'export', '--platform', 'web'], {

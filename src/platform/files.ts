@@ -5,8 +5,9 @@ import { Platform } from 'react-native';
 
 import { MINUTE_MS } from '@/time/duration';
 
-import type { Files } from './services';
 import { expo as appConfig } from '../../app.json';
+
+import type { Files } from './services';
 
 const JSON_TYPE = 'application/json';
 const EXPORT_FOLDER = 'exports';

@@ -1,8 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 
-import type { DateInputProps } from './dateInput';
 import { PickerBox } from '../form/PickerBox';
+
+import type { DateInputProps } from './dateInput';
 
 /** Android has no picker for both, so it asks for the date and then the time. */
 export function AndroidDateInput({

@@ -6,9 +6,10 @@ import { usePalette } from '@/theme/theme';
 import { type } from '@/theme/type';
 import { wallClockText } from '@/time/instants';
 
-import type { DateInputProps } from './dateInput';
 import { BoxText, useInputBox } from '../form/Field';
 import { SubmitContext } from '../form/submit';
+
+import type { DateInputProps } from './dateInput';
 
 const KINDS = {
   date: { type: 'date', max: '9999-12-31', missingTime: 'T12:00' },

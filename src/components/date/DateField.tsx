@@ -6,11 +6,12 @@ import { useToday } from '@/hooks/clock';
 import { useFormats } from '@/hooks/useFormats';
 import { floorToMinute, toIso, wallClockText } from '@/time/instants';
 
+import { Field, type FieldProps, useFrame } from '../form/Field';
+
 import { AndroidDateInput } from './AndroidDateInput';
 import { BrowserDateInput } from './BrowserDateInput';
 import type { DateInputProps } from './dateInput';
 import { IosDateInput } from './IosDateInput';
-import { Field, type FieldProps, useFrame } from '../form/Field';
 
 const DateInput = Platform.select({
   ios: IosDateInput,

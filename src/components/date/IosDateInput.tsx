@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useScheme } from '@/theme/theme';
 
 import { Confirm } from '../Confirm';
-import type { DateInputProps } from './dateInput';
 import { PickerBox } from '../form/PickerBox';
+
+import type { DateInputProps } from './dateInput';
 
 /** The wheels pass through values on their way, so only the last one is reported. */
 export function IosDateInput({

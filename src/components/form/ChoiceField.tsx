@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { ChoiceBar } from '../ChoiceBar';
+
 import type { FieldProps } from './Field';
 
 interface Props<Values extends FieldValues> extends Omit<FieldProps<Values>, 'style'> {

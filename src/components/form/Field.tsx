@@ -8,6 +8,7 @@ import { themedStyles } from '@/theme/theme';
 
 import { layout } from '../layout';
 import { Aside, Caption, Text, type TextProps } from '../Text';
+
 import { RevealContext } from './FormScroll';
 
 // A field does not care what its form's schema turns the values into.

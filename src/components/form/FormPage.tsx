@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Write } from '@/hooks/useWrite';
 
 import { layout } from '../layout';
+
 import { FormFooter } from './FormFooter';
 import { FormScroll } from './FormScroll';
 import { SubmitContext } from './submit';

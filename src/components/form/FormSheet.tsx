@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native-actions-sheet';
 import type { Write } from '@/hooks/useWrite';
 
 import { Sheet, type SheetProps } from '../Sheet';
+
 import type { Form } from './Field';
 import { FormFooter } from './FormFooter';
 import { FormScroll } from './FormScroll';

@@ -3,6 +3,7 @@ import { Keyboard, Platform } from 'react-native';
 
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
+
 import { BoxText, useInputBox } from './Field';
 
 interface Props {

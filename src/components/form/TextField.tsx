@@ -15,6 +15,7 @@ import { usePalette, useScheme } from '@/theme/theme';
 import { CRAMPED_TEXT_SCALE, estimateWidth, type } from '@/theme/type';
 
 import { Text } from '../Text';
+
 import { Field, type FieldProps, useFrame, useInputBox } from './Field';
 import { SubmitContext } from './submit';
 

@@ -15,8 +15,9 @@ import { useFormats } from '@/hooks/useFormats';
 import { dotted } from '@/text/dotted';
 import { toneOfResult } from '@/theme/palettes';
 
-import { AdjustmentSheet } from './AdjustmentSheet';
 import { KIND_NAMES } from '../logic/adjustmentForm';
+
+import { AdjustmentSheet } from './AdjustmentSheet';
 
 const ICONS = {
   initial: 'flag-outline',

@@ -8,10 +8,11 @@ import { useServices } from '@/hooks/useServices';
 import { useWrite } from '@/hooks/useWrite';
 import { space } from '@/theme/metrics';
 
-import type { Trigger } from './BackupImport';
-import { useProgress } from './useProgress';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MB } from '../logic/readBackup';
 import { APP_NAME, backupFileName, writeBackup } from '../logic/writeBackup';
+
+import type { Trigger } from './BackupImport';
+import { useProgress } from './useProgress';
 
 /** Exports the open ledger or, when none could be opened, whatever is stored. */
 export function BackupExport({ trigger }: { trigger: Trigger }): ReactNode {

@@ -12,9 +12,10 @@ import { useServices } from '@/hooks/useServices';
 import { useWrite } from '@/hooks/useWrite';
 import { pause } from '@/platform/pause';
 
+import { readBackup } from '../logic/readBackup';
+
 import { Replacement } from './Replacement';
 import { useProgress } from './useProgress';
-import { readBackup } from '../logic/readBackup';
 
 /** Draws the button or row that starts an import or an export. */
 export type Trigger = (action: { label: string; onPress: () => void }) => ReactNode;

@@ -7,11 +7,12 @@ import { CATEGORY_NAMES, VENUE_NAMES } from '@/features/ledger/logic/games';
 import { locationNameOf, NO_LOCATION } from '@/features/ledger/logic/locations';
 import { useLedger } from '@/features/ledger/state/useLedger';
 
+import { isFiltering, NO_FILTER } from '../logic/filter';
+import { useChangeFilter, useFilter } from '../state/filterStore';
+
 import { GameChoices, LocationChoices, VenueChoices } from './filterChoices';
 import { FilterMenu } from './FilterMenu';
 import { RangePicker } from './RangePicker';
-import { isFiltering, NO_FILTER } from '../logic/filter';
-import { useChangeFilter, useFilter } from '../state/filterStore';
 
 /** With no matches, the empty state below it has the button that clears. */
 export const FilterBar = memo(function FilterBar({

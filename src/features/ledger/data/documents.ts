@@ -1,6 +1,7 @@
-import type { PutPiece } from './pieceStore';
 import { checkVersion, type Progress } from '../logic/parseLedger';
 import { SCHEMA_VERSION } from '../logic/schemas';
+
+import type { PutPiece } from './pieceStore';
 
 /**
  * The length at which a piece is closed. A character is at most 3 bytes of UTF-8, so a piece stays

@@ -1,5 +1,8 @@
 import type { KeyValueStorage } from '@/platform/services';
 
+import { parseLedger, type Progress, type UncheckedLedger } from '../logic/parseLedger';
+import type { Ledger } from '../logic/schemas';
+
 import {
   decodePiece,
   type Piece,
@@ -8,8 +11,6 @@ import {
   writeDocument,
 } from './documents';
 import { createPieceStore } from './pieceStore';
-import { parseLedger, type Progress, type UncheckedLedger } from '../logic/parseLedger';
-import type { Ledger } from '../logic/schemas';
 
 const COLLECTIONS = [
   'settings',

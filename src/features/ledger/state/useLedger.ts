@@ -2,9 +2,10 @@ import { useStore } from 'zustand';
 
 import { requiredContext } from '@/hooks/requiredContext';
 
-import { ledgerIn, type LedgerState, type LedgerStore } from './ledgerStore';
 import type { Ledger } from '../logic/schemas';
 import { type Timeline, timelineOf } from '../logic/timeline';
+
+import { ledgerIn, type LedgerState, type LedgerStore } from './ledgerStore';
 
 export const [LedgerContext, useLedgerStore] = requiredContext<LedgerStore>('Ledger');
 

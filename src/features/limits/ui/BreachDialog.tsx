@@ -6,9 +6,10 @@ import { layout } from '@/components/layout';
 import { Aside, Text } from '@/components/Text';
 import { useFormats } from '@/hooks/useFormats';
 
-import { LimitBar } from './LimitBar';
 import type { Standing } from '../logic/evaluateLimits';
 import { describeBreach } from '../logic/wording';
+
+import { LimitBar } from './LimitBar';
 
 interface Props {
   breaches: Standing[];

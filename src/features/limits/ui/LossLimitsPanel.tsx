@@ -7,8 +7,9 @@ import { layout } from '@/components/layout';
 import { TappablePanel } from '@/components/Panel';
 import { Aside, Caption } from '@/components/Text';
 
-import { LimitBar } from './LimitBar';
 import type { Standing } from '../logic/evaluateLimits';
+
+import { LimitBar } from './LimitBar';
 
 export function LossLimitsPanel({ standings }: { standings: Standing[] }): ReactNode {
   const navigation = useNavigation();

@@ -24,9 +24,10 @@ import { dotted } from '@/text/dotted';
 import { toneOfResult } from '@/theme/palettes';
 import { formatDuration } from '@/time/duration';
 
-import { RemoveSessionButton } from './RemoveSessionButton';
 import { describeFinish } from '../logic/describe';
 import { useOpenSessionSheet } from '../state/sessionSheet';
+
+import { RemoveSessionButton } from './RemoveSessionButton';
 
 function SessionFacts({ session }: { session: Session }): ReactNode {
   const { money, numbers, dates } = useFormats();

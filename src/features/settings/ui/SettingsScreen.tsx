@@ -15,9 +15,10 @@ import { setPreferences } from '@/features/ledger/logic/changes';
 import { useLedger, useLedgerStore } from '@/features/ledger/state/useLedger';
 import { useWrite } from '@/hooks/useWrite';
 
+import { expo as appConfig } from '../../../../app.json';
+
 import { CurrencySetting } from './CurrencySetting';
 import { WeekStartSetting } from './WeekStartSetting';
-import { expo as appConfig } from '../../../../app.json';
 
 const THEME_NAMES = { dark: 'Dark', light: 'Light', system: 'System' };
 

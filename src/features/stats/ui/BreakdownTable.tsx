@@ -15,8 +15,9 @@ import { radius, size, space } from '@/theme/metrics';
 import { toneOfResult } from '@/theme/palettes';
 import { themedStyles } from '@/theme/theme';
 
-import { FirstRows } from './FirstRows';
 import type { BreakdownRow } from '../logic/breakdowns';
+
+import { FirstRows } from './FirstRows';
 
 export type Narrow = (change: Partial<Filter>) => void;
 

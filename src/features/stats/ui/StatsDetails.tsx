@@ -6,13 +6,14 @@ import { useLedger } from '@/features/ledger/state/useLedger';
 import { useToday } from '@/hooks/clock';
 import { useFormats } from '@/hooks/useFormats';
 
+import { byGame, byLocation } from '../logic/breakdowns';
+import { detailFigures } from '../logic/figures';
+
 import { BreakdownTable, type Narrow } from './BreakdownTable';
 import { ResultCalendar } from './calendar/ResultCalendar';
 import { FigureCards } from './FigureCards';
 import { SkillPanel } from './SkillPanel';
 import { SwitchingTable } from './SwitchingTable';
-import { byGame, byLocation } from '../logic/breakdowns';
-import { detailFigures } from '../logic/figures';
 
 /** All of Stats that lies below its first screen. */
 export const StatsDetails = memo(function StatsDetails({

@@ -8,11 +8,12 @@ import { NoMatches } from '@/features/filters/ui/NoMatches';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFormats } from '@/hooks/useFormats';
 
+import { headlineFigures } from '../logic/figures';
+
 import type { Narrow } from './BreakdownTable';
 import { FigureCards } from './FigureCards';
 import { StatsDetails } from './StatsDetails';
 import { TrendPanel } from './TrendPanel';
-import { headlineFigures } from '../logic/figures';
 
 export function StatsScreen(): ReactNode {
   const formats = useFormats();

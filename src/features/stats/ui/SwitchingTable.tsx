@@ -6,9 +6,10 @@ import type { Timeline } from '@/features/ledger/logic/timeline';
 import { useLedger } from '@/features/ledger/state/useLedger';
 import { useFormats } from '@/hooks/useFormats';
 
-import { BreakdownTable, type Narrow } from './BreakdownTable';
 import { byMonth, byStakes, byWeekday } from '../logic/breakdowns';
 import { cashPokerOf } from '../logic/skill';
+
+import { BreakdownTable, type Narrow } from './BreakdownTable';
 
 const BREAKDOWNS = { stakes: byStakes, month: byMonth, weekday: byWeekday };
 type Kind = keyof typeof BREAKDOWNS;

@@ -13,6 +13,7 @@ import { useContentWidth } from '@/theme/theme';
 
 import { type Axis, AXIS_NAMES } from '../logic/chart/trend';
 import { netProfitFigure } from '../logic/figures';
+
 import { ProfitChart } from './chart/ProfitChart';
 import { FigureCard } from './FigureCards';
 

@@ -19,9 +19,10 @@ import { usePalette } from '@/theme/theme';
 import { formatDuration } from '@/time/duration';
 import { contains, dayOf } from '@/time/periods';
 
+import { useOpenSessionSheet } from '../../state/sessionSheet';
+
 import { RebuyDialog } from './RebuyDialog';
 import { useRunningStatus } from './useRunningStatus';
-import { useOpenSessionSheet } from '../../state/sessionSheet';
 
 export function RunningPanel({ running }: { running: RunningSession }): ReactNode {
   const formats = useFormats();

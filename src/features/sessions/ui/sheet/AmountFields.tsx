@@ -7,9 +7,10 @@ import { layout } from '@/components/layout';
 import { Pill } from '@/components/Pill';
 import { useFormats } from '@/hooks/useFormats';
 
-import { fill, type SessionForm } from './form';
 import type { SessionValues } from '../../logic/sessionForm';
 import type { SheetTask } from '../../logic/sheetTask';
+
+import { fill, type SessionForm } from './form';
 
 interface Props {
   form: SessionForm;

@@ -15,9 +15,10 @@ import {
 } from '@/features/ledger/logic/games';
 import type { Ledger } from '@/features/ledger/logic/schemas';
 
+import { earlierTextsOf } from '../../logic/suggestions';
+
 import { fill, type SessionForm } from './form';
 import { Suggestions } from './Suggestions';
-import { earlierTextsOf } from '../../logic/suggestions';
 
 interface Props {
   form: SessionForm;

@@ -14,9 +14,10 @@ import { NO_VALUE } from '@/text/numberFormat';
 import { toneOfResult } from '@/theme/palettes';
 import { useContentWidth } from '@/theme/theme';
 
-import type { SessionForm } from './form';
 import { previewSave } from '../../logic/preview';
 import type { SheetTask } from '../../logic/sheetTask';
+
+import type { SessionForm } from './form';
 
 interface Props {
   form: SessionForm;

@@ -5,6 +5,7 @@ import type { Ledger } from '@/features/ledger/logic/schemas';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 
 import type { SheetTask } from '../../logic/sheetTask';
+
 import { AmountFields } from './AmountFields';
 import type { SessionForm } from './form';
 import { GameFields } from './GameFields';

@@ -11,6 +11,7 @@ import { useServices } from '@/hooks/useServices';
 import { sessionFormSchema } from '../../logic/sessionForm';
 import { initialValuesFor, type SheetTask } from '../../logic/sheetTask';
 import { RemoveSessionButton } from '../RemoveSessionButton';
+
 import { PlayingNowPill } from './PlayingNowPill';
 import { SaveBar } from './SaveBar';
 import { SessionFields } from './SessionFields';

@@ -1,9 +1,10 @@
 import { type ReactNode, useCallback, useState } from 'react';
 
-import { SessionSheet } from './SessionSheet';
-import { SheetRehearsal } from './SheetRehearsal';
 import type { SheetTask } from '../../logic/sheetTask';
 import { SessionSheetContext } from '../../state/sessionSheet';
+
+import { SessionSheet } from './SessionSheet';
+import { SheetRehearsal } from './SheetRehearsal';
 
 export function SessionSheetHost({ children }: { children: ReactNode }): ReactNode {
   const [task, setTask] = useState<SheetTask>();

@@ -9,6 +9,7 @@ import { useServices } from '@/hooks/useServices';
 
 import { sessionFormSchema } from '../../logic/sessionForm';
 import { initialValuesFor, type SheetTask } from '../../logic/sheetTask';
+
 import { SessionFields } from './SessionFields';
 
 const TASK: SheetTask = { kind: 'new' };

@@ -10,7 +10,6 @@ import { MAX_SESSION_HOURS } from '@/features/ledger/logic/sessionSchemas';
 import { useServices } from '@/hooks/useServices';
 import { formatDuration, HOUR_MS } from '@/time/duration';
 
-import { fill, type SessionForm } from './form';
 import {
   type Anchor,
   durationOf,
@@ -19,6 +18,8 @@ import {
   withLength,
 } from '../../logic/sessionTimes';
 import type { SheetTask } from '../../logic/sheetTask';
+
+import { fill, type SessionForm } from './form';
 
 const USUAL_HOURS = [1, 2, 3, 4, 5, 6, 8, 10, 12];
 

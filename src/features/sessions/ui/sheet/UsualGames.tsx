@@ -6,8 +6,9 @@ import type { Ledger } from '@/features/ledger/logic/schemas';
 import { useFormats } from '@/hooks/useFormats';
 import { useContentWidth } from '@/theme/theme';
 
-import { fill, type SessionForm } from './form';
 import { tableKey, usualGamesOf } from '../../logic/usualGames';
+
+import { fill, type SessionForm } from './form';
 
 // Leaves most of the second chip in reach without scrolling.
 const WIDEST_SHARE = 0.66;

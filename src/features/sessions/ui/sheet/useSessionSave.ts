@@ -10,10 +10,11 @@ import { useFormats } from '@/hooks/useFormats';
 import { useServices } from '@/hooks/useServices';
 import { useWrite, type Write } from '@/hooks/useWrite';
 
-import type { SessionForm } from './form';
 import { previewSave } from '../../logic/preview';
 import type { SessionSubmission } from '../../logic/sessionForm';
 import type { SheetTask } from '../../logic/sheetTask';
+
+import type { SessionForm } from './form';
 
 interface SessionSave {
   write: Write;

@@ -18,6 +18,7 @@ import { monthOf, weekdaysFrom } from '@/time/periods';
 
 import { weeksOf } from '../../logic/calendar';
 import { FirstRows } from '../FirstRows';
+
 import { DayCell } from './DayCell';
 
 /** Opens on the latest month with play, and steps over months with none. */

@@ -9,11 +9,12 @@ import { size } from '@/theme/metrics';
 import { useContentWidth } from '@/theme/theme';
 import { estimateWidth } from '@/theme/type';
 
+import { type ChartFrame, layoutChart } from '../../logic/chart/layoutChart';
+import { type Axis, nearestPoint } from '../../logic/chart/trend';
+
 import { Plot } from './Plot';
 import { Scrubber } from './Scrubber';
 import { Crosshair, describeMark, Tooltip } from './Tooltip';
-import { type ChartFrame, layoutChart } from '../../logic/chart/layoutChart';
-import { type Axis, nearestPoint } from '../../logic/chart/trend';
 
 interface Props extends Pick<ChartFrame, 'height' | 'fromMs'> {
   plays: Timeline;
