@@ -50,7 +50,8 @@ test("a usual game's chip brings its buy-in, unless one was typed", async ({ pla
     await player.tap(chip);
     await expect(player.field('Buy-in')).toHaveValue(buyIn);
   }
-  await player.fill({ 'Buy-in': '350' });
+  await player.field('Buy-in').tap();
+  await player.page.keyboard.type('350');
   await player.tap(/^2\/5/);
   await expect(player.field('Stakes')).toHaveValue('2/5');
   await expect(player.field('Buy-in')).toHaveValue('350');

@@ -66,6 +66,8 @@ export function TextField<Values extends FieldValues>({
     else input.current?.blur();
   }
 
+  const isTypedOver = value !== '' && (unit !== undefined || suggest !== undefined);
+
   // A long amount shrinks, since an input cannot wrap.
   const { fontScale } = useWindowDimensions();
   const isLong = unit && estimateWidth(unit.sign + value, 'figure') * fontScale > size.halfRow;
@@ -116,13 +118,16 @@ export function TextField<Values extends FieldValues>({
           autoComplete="off"
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           // Off once focused, or Android would select everything again when the input resizes.
-          selectTextOnFocus={visit !== 'now' && (unit !== undefined || suggest !== undefined)}
+          selectTextOnFocus={isTypedOver && Platform.OS !== 'web' && visit !== 'now'}
           keyboardAppearance={useScheme()}
           placeholderTextColor={palette.soft}
           cursorColor={palette.accent}
           value={value}
           onChangeText={onChange}
-          onFocus={() => {
+          onFocus={({ target }) => {
+            // react-native-web selects a moment later, which can swallow the first digit typed.
+            if (isTypedOver && Platform.OS === 'web')
+              (target as unknown as HTMLInputElement).select();
             setVisit('now');
             reveal();
           }}
