@@ -1,6 +1,8 @@
-import { aLedger, aRunningSession } from '../test/builders';
+import { aLedger, aRunningSession, HOUR, NOW } from '../test/builders';
 
 import { expect, test } from './fixtures';
+
+const SHIELD_WIDTH = 48;
 
 test('a running session keeps time across a relaunch, warns on length, and is cashed out', async ({
   player,
@@ -39,6 +41,26 @@ test('a rebuy that puts a limit at risk asks first, and never blocks', async ({ 
   await player.tap('Rebuy');
   await player.confirm('Rebuy anyway');
   await expect(risk).toBeVisible();
+});
+
+test('a double tap does not press what a dialog brings under the finger, or leaves there', async ({
+  player,
+  page,
+}) => {
+  await player.startWith(aLedger({ runningSession: aRunningSession() }));
+  await page.clock.pauseAt(NOW + HOUR);
+  for (const name of ['Rebuy', 'Add rebuy']) {
+    const { x, y } = await player.button(name).boundingBox();
+    const spot = [x + 30, y + 20];
+    const widthUnderFinger = () =>
+      page.evaluate((at) => document.elementFromPoint(...at).clientWidth, spot);
+    await page.touchscreen.tap(...spot);
+    await expect.poll(widthUnderFinger).toBe(SHIELD_WIDTH);
+    await page.touchscreen.tap(...spot);
+    await page.clock.runFor(500);
+    await expect.poll(widthUnderFinger).not.toBe(SHIELD_WIDTH);
+  }
+  await expect(player.text(/^In for \$400.00/)).toBeVisible();
 });
 
 test('a running session can be corrected and discarded', async ({ player }) => {

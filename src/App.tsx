@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PageShield } from '@/components/doubleTap';
 import { layout } from '@/components/layout';
 import { ToastHost } from '@/components/toast';
 import { CrashGuard } from '@/features/backup/ui/CrashGuard';
@@ -50,6 +51,7 @@ function Shell(): ReactNode {
           </ToastHost>
         </GestureHandlerRootView>
       </FormatsProvider>
+      <PageShield />
     </ThemeProvider>
   );
 }

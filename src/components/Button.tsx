@@ -25,7 +25,6 @@ interface Action {
 export interface ButtonProps extends Action {
   look?: keyof typeof LABEL_TONES;
   isBusy?: boolean;
-  keepsFocus?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -8,7 +8,7 @@ import type { Tone } from '@/theme/palettes';
 import { themedStyles } from '@/theme/theme';
 
 import { hideCoveredModals } from './browserModals';
-import { isStrayTap, useLayer } from './doubleTap';
+import { LayerShield } from './doubleTap';
 import { IconTile } from './Icon';
 import { Text } from './Text';
 
@@ -39,7 +39,7 @@ export function Dialog({
   const box = useRef<View>(null);
   useEffect(() => hideCoveredModals(box.current), []);
   useBrowserBack(onDismiss);
-  useLayer();
+
   return (
     <Modal
       transparent
@@ -54,7 +54,7 @@ export function Dialog({
             accessible={false}
             tabIndex={-1}
             style={[StyleSheet.absoluteFill, styles.scroller]}
-            onPress={(event) => isStrayTap(event) || onDismiss()}
+            onPress={onDismiss}
           />
         )}
         <View
@@ -77,6 +77,7 @@ export function Dialog({
           <View style={styles.actions}>{actions}</View>
         </View>
       </KeyboardAvoidingView>
+      <LayerShield />
     </Modal>
   );
 }

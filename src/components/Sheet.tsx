@@ -19,9 +19,8 @@ import { themedStyles, usePalette } from '@/theme/theme';
 import { nameModal } from './browserModals';
 import { IconButton } from './Button';
 import { ConfirmDiscard } from './Confirm';
-import { useLayer } from './doubleTap';
+import { keepFocus, LayerShield } from './doubleTap';
 import { layout } from './layout';
-import { keepFocus } from './Tappable';
 import { Text } from './Text';
 import { type Toast, useToast } from './toast';
 
@@ -94,7 +93,6 @@ export function Sheet({
   useLayoutEffect(() => sheet.current?.show(), []);
   useUnloadGuard(hasChanges);
   useBrowserBack(requestClose);
-  useLayer();
 
   return (
     // Swiping stays off: it would ask an outdated `onRequestClose`, and it fights Android's scroll.
@@ -103,6 +101,7 @@ export function Sheet({
       disableElevation
       drawUnderStatusBar={false}
       overdrawEnabled={false}
+      ExtraOverlayComponent={<LayerShield />}
       overlayColor={palette.scrim}
       defaultOverlayOpacity={1}
       backdropProps={{ ...BACKDROP, onPress: () => takesTaps && requestClose() }}

@@ -1,4 +1,4 @@
-import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -10,7 +10,7 @@ import {
 
 import { motion, opacity } from '@/theme/metrics';
 
-import { isStrayTap } from './doubleTap';
+import { keepFocus, noteTap } from './doubleTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -18,8 +18,6 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
   /** Leaves the focus, and so the keypad, on the field that has it. */
   keepsFocus?: boolean;
 }
-
-export const keepFocus = (event: MouseEvent): void => event.preventDefault();
 
 function browserProps({ role, keepsFocus, onPress }: TappableProps): PressableProps {
   // react-native-web presses only buttons with the space bar.
@@ -46,7 +44,10 @@ export function Tappable({
       {...props}
       {...(Platform.OS === 'web' && browserProps({ role, keepsFocus, onPress }))}
       role={role}
-      onPress={(event) => isStrayTap(event) || onPress()}
+      onPress={(event) => {
+        noteTap(event);
+        onPress();
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

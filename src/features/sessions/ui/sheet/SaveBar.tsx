@@ -57,7 +57,6 @@ export function SaveBar({ form, task, ledger, isBusy, onSave }: Props): ReactNod
         )}
         <Button
           label={isRunning && task.kind === 'new' ? 'Start session' : 'Save'}
-          keepsFocus
           isBusy={isBusy}
           onPress={onSave}
           style={styles.half}

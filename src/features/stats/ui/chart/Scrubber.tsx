@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import { type KeyboardEvent, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import {
   type AccessibilityActionEvent,
   Platform,
@@ -6,8 +6,6 @@ import {
   View,
   type ViewProps,
 } from 'react-native';
-
-import { useAfterPaint } from '@/hooks/useAfterPaint';
 
 import { TouchSurface } from './TouchSurface';
 
@@ -34,8 +32,12 @@ export function Scrubber({
   onStep,
   children,
 }: Props): ReactNode {
-  // The line is drawn before the gestures are loaded and attached.
-  const readyOnTouch = useAfterPaint(onTouch);
+  // One callback for good, so that a save or a new filter does not rebuild the gestures.
+  const latestOnTouch = useRef(onTouch);
+  useEffect(() => {
+    latestOnTouch.current = onTouch;
+  });
+  const touchAt = useCallback((x: number) => latestOnTouch.current(x), []);
 
   const stepTo = (target: number): void => onStep(Math.max(1, Math.min(count, target)));
   const stepped = (steps: number): number => (point ?? (steps > 0 ? 0 : count + 1)) + steps;
@@ -83,7 +85,7 @@ export function Scrubber({
       aria-valuetext={reading ?? 'No session chosen'}
     >
       {children}
-      {readyOnTouch && <TouchSurface onTouch={readyOnTouch} />}
+      <TouchSurface onTouch={touchAt} />
     </View>
   );
 }
