@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, size, space } from '@/theme/metrics';
-import { themedStyles } from '@/theme/theme';
+import { themedStyles, useContentWidth } from '@/theme/theme';
 
 import { layout } from '../layout';
 import { Aside, Caption, Text, type TextProps } from '../Text';
@@ -81,12 +81,9 @@ const LONGEST_AT_FULL_SIZE = 16;
 
 /** What a picker's box reads. Long text is set smaller, to stay on one line in half a row. */
 export function BoxText({ children, ...props }: TextProps & { children: string }): ReactNode {
+  const hasRoom = useContentWidth() > size.narrowContent && children.length <= LONGEST_AT_FULL_SIZE;
   return (
-    <Text
-      {...props}
-      variant={children.length > LONGEST_AT_FULL_SIZE ? 'small' : 'body'}
-      style={layout.fill}
-    >
+    <Text {...props} variant={hasRoom ? 'body' : 'small'} style={layout.fill}>
       {children}
     </Text>
   );

@@ -5,7 +5,6 @@ import { insidePanel } from '@/components/Panel';
 import type { Timeline } from '@/features/ledger/logic/timeline';
 import { totalsOf } from '@/features/ledger/logic/totals';
 import { useFormats } from '@/hooks/useFormats';
-import { size } from '@/theme/metrics';
 import { useContentWidth } from '@/theme/theme';
 import { estimateWidth } from '@/theme/type';
 
@@ -14,7 +13,7 @@ import { type Axis, nearestPoint } from '../../logic/chart/trend';
 
 import { Plot } from './Plot';
 import { Scrubber } from './Scrubber';
-import { Crosshair, describeMark, Tooltip } from './Tooltip';
+import { Crosshair, describeMark, Tooltip, useTooltipSize } from './Tooltip';
 
 interface Props extends Pick<ChartFrame, 'height' | 'fromMs'> {
   plays: Timeline;
@@ -59,7 +58,7 @@ export function ProfitChart({ plays, axis, height, fromMs, header }: Props): Rea
 
   return (
     <View>
-      <View style={styles.strip}>
+      <View style={[styles.strip, { minHeight: useTooltipSize(chart).height }]}>
         <View style={mark && styles.covered}>{header}</View>
         {mark && <Tooltip mark={mark} chart={chart} />}
       </View>
@@ -79,6 +78,6 @@ export function ProfitChart({ plays, axis, height, fromMs, header }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  strip: { minHeight: size.target, justifyContent: 'center' },
+  strip: { justifyContent: 'center' },
   covered: { opacity: 0 },
 });

@@ -14,7 +14,7 @@ import type { Formats } from '@/text/formats';
 import { chartSize, motion, radius, size, space } from '@/theme/metrics';
 import { toneOfResult } from '@/theme/palettes';
 import { themedStyles, usePalette } from '@/theme/theme';
-import { CRAMPED_TEXT_SCALE, estimateWidth } from '@/theme/type';
+import { CRAMPED_TEXT_SCALE, estimateWidth, type } from '@/theme/type';
 
 import type { ChartLayout } from '../../logic/chart/layoutChart';
 
@@ -48,6 +48,17 @@ export function Crosshair({ mark: { x, totalMinor }, chart }: Props): ReactNode 
   );
 }
 
+/** Room for the chart's widest total, with a third line when it cannot share one with the date. */
+export function useTooltipSize({ trend, width }: ChartLayout): { width: number; height: number } {
+  const widestTotal = useFormats().money.result(Math.max(trend.highest, -trend.lowest));
+  const scale = Math.min(useWindowDimensions().fontScale, CRAMPED_TEXT_SCALE);
+  const wanted = (chartSize.tooltipBesideTotal + estimateWidth(widestTotal, 'smallAmount')) * scale;
+  return {
+    width: Math.min(width, wanted),
+    height: (size.target + (wanted > width ? type.small.lineHeight : 0)) * scale,
+  };
+}
+
 /** Glides along the top of the plot, where no finger covers it. */
 export function Tooltip({ mark, chart }: Props): ReactNode {
   const navigation = useNavigation();
@@ -56,12 +67,7 @@ export function Tooltip({ mark, chart }: Props): ReactNode {
   const { money, dates } = formats;
   const { play, totalMinor } = mark;
 
-  const widestTotal = money.result(Math.max(chart.trend.highest, -chart.trend.lowest));
-  const { fontScale } = useWindowDimensions();
-  const width = Math.min(
-    chart.width,
-    (chartSize.tooltipBesideTotal + estimateWidth(widestTotal, 'smallAmount')) * fontScale,
-  );
+  const { width } = useTooltipSize(chart);
   const left = Math.max(0, Math.min(chart.width - width, mark.x - width / 2));
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(left, { duration: motion.quickMs }) }],
