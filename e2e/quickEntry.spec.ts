@@ -22,12 +22,16 @@ test.use({ viewport: { width: 390, height: 540 } });
 async function touch(player, name) {
   const control = player.button(name);
   let last;
+  const spot = () => [last.x + 22, last.y + last.height / 2];
+  const isUnderFinger = (element, at) => element.contains(document.elementFromPoint(...at));
   await expect(async () => {
     const [before, now] = [last, (last = await control.boundingBox())];
     expect(now).toEqual(before);
     await expect(control).toBeInViewport({ ratio: 0.5, timeout: 1 });
+    // The guard against double taps stays up a moment after the sheet has stopped.
+    expect(await control.evaluate(isUnderFinger, spot())).toBe(true);
   }).toPass({ intervals: [150], timeout: 15_000 });
-  await player.page.touchscreen.tap(last.x + 22, last.y + last.height / 2);
+  await player.page.touchscreen.tap(...spot());
 }
 
 const JOBS = [
