@@ -108,6 +108,23 @@ describe('a form opened before another tab saved keeps that save', () => {
     expect(sessions).toMatchObject([{ buyInMinor: 40000, cashOutMinor: 30000 }]);
   });
 
+  test('when correcting a running session, down to what Rebuy offers', () => {
+    const opened = aRunningSession();
+    const ledger = aLedger({
+      runningSession: { ...opened, buyInMinor: 5000, firstBuyInMinor: 5000 },
+    });
+    const { runningSession } = saveRunningSession(
+      ledger,
+      { ...entered({ ...opened, notes: 'Mine' }), opened },
+      stamp,
+    );
+    expect(runningSession).toMatchObject({
+      buyInMinor: 5000,
+      firstBuyInMinor: 5000,
+      notes: 'Mine',
+    });
+  });
+
   test('when editing another field of a session', () => {
     const opened = aSession();
     const ledger = aLedger({ sessions: [{ ...opened, cashOutMinor: 1 }] });

@@ -74,10 +74,11 @@ export function saveRunningSession(
 
   const { locations, locationId } = findOrAddLocation(ledger, entered, stamp);
   const hasRebought = before && before.firstBuyInMinor !== before.buyInMinor;
+  const merged = mergeEdit({ ...details, locationId }, opened, before);
   const runningSession = runningSessionSchema.parse({
-    ...mergeEdit({ ...details, locationId }, opened, before),
+    ...merged,
     id,
-    firstBuyInMinor: hasRebought ? before.firstBuyInMinor : details.buyInMinor,
+    firstBuyInMinor: hasRebought ? before.firstBuyInMinor : merged.buyInMinor,
     createdAt: before?.createdAt ?? stamp.at,
     updatedAt: stamp.at,
   });
