@@ -32,7 +32,7 @@ const extremes = {
   ],
 };
 
-/** Between them these visit every screen, sheet and dialog, and call `look` with its name. */
+/** These call `look` on each screen, sheet and dialog, apart from the crash screen and progress. */
 export const TOURS = {
   async 'first launch'(player, look, theme) {
     await player.page.goto('/');
@@ -130,6 +130,10 @@ export const TOURS = {
       await look(name);
       await player.confirm(close);
     }
+    await player.openSheet(/^Currency/);
+    await player.choose('AED · UAE Dirham');
+    await player.button('Change').waitFor();
+    await look('currency change');
     await damageStoredSessions(player.page);
     await player.page.reload();
     await player.button('Try again').waitFor();
