@@ -1,4 +1,6 @@
 // What works in a browser and in Jest, but fails on a phone or breaks the privacy promise.
+const { MISSING_FROM_INTL } = require('./missingInHermes');
+
 const NO_NETWORK = 'Antebook makes no network calls.';
 const NOT_IN_HERMES = 'Hermes, the engine on phones, lacks or ignores this.';
 const SLOW_IN_HERMES = 'Hermes builds a native object at each call. Use a cached formatter.';
@@ -24,19 +26,7 @@ module.exports = {
       'groupBy',
       'fromAsync',
     ]),
-    ...properties(
-      NOT_IN_HERMES,
-      [
-        'supportedValuesOf',
-        'DisplayNames',
-        'ListFormat',
-        'Locale',
-        'PluralRules',
-        'RelativeTimeFormat',
-        'Segmenter',
-      ],
-      'Intl',
-    ),
+    ...properties(NOT_IN_HERMES, MISSING_FROM_INTL, 'Intl'),
     ...properties(SLOW_IN_HERMES, [
       'localeCompare',
       'toLocaleString',

@@ -19,7 +19,7 @@ export function Notice({ text, tone, role = 'status' }: Props): ReactNode {
   useAnnouncement(text);
   return (
     <View role={role} style={layout.row}>
-      <Icon name={tone === 'soft' ? 'information-circle' : 'alert-circle'} tone={tone} />
+      <Icon name="alert-circle" tone={tone} />
       <Aside tone={tone}>{text}</Aside>
     </View>
   );

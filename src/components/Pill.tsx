@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 interface Props extends Pick<TappableProps, 'onPress' | 'aria-label' | 'style'> {
   label: string;
-  role?: 'button' | 'checkbox' | 'radio';
+  role?: 'button' | 'checkbox';
   isOn?: boolean;
   icon?: IconName;
   opensMenu?: boolean;

@@ -14,7 +14,7 @@ import { family, type TextVariant, type } from '@/theme/type';
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 // The serif draws plus and minus as hairlines. It and Sora lack the baht and, but for the euro, the
@@ -83,7 +83,6 @@ const styles = StyleSheet.create({
   ...type,
   wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%', writingDirection: 'ltr' },
   center: { textAlign: 'center' },
-  right: { textAlign: 'right' },
   inter: { fontFamily: family.body },
 });
 

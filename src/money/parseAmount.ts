@@ -15,7 +15,7 @@ export interface AmountNotation {
   digits: number;
   /** What the device puts between thousands. */
   groupMark: string;
-  /** The currency's code and symbols, longest first. */
+  /** The currency's code and symbols, removed in this order. */
   currencySigns: readonly string[];
 }
 

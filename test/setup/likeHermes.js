@@ -1,17 +1,8 @@
 // Takes away what Hermes lacks or ignores, so that no test passes only because of Node.
+const { MISSING_FROM_INTL } = require('../../lint/missingInHermes');
+
 const MISSING = [
-  [
-    Intl,
-    [
-      'supportedValuesOf',
-      'DisplayNames',
-      'ListFormat',
-      'Locale',
-      'PluralRules',
-      'RelativeTimeFormat',
-      'Segmenter',
-    ],
-  ],
+  [Intl, MISSING_FROM_INTL],
   [Intl.NumberFormat.prototype, ['formatToParts', 'formatRange']],
   [Intl.DateTimeFormat.prototype, ['formatRange']],
   [Array.prototype, ['toSorted']],

@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { requiredContext } from '@/hooks/requiredContext';
 
+import { locationNameOf } from '../logic/locations';
 import type { Ledger } from '../logic/schemas';
 import { type Timeline, timelineOf } from '../logic/timeline';
 
@@ -20,6 +21,10 @@ export function useLedger<T>(select: (ledger: Ledger) => T): T {
 
 export function useWholeLedger(): Ledger {
   return useLedger((ledger) => ledger);
+}
+
+export function useLocationName(id: string | null): string | undefined {
+  return useLedger(({ locations }) => locationNameOf(locations, id));
 }
 
 export function useTimeline(): Timeline {

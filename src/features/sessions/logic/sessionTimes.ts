@@ -28,7 +28,7 @@ export function durationOf({ startAt, endAt }: Times): number | null {
   return durationMs > 0 && durationMs <= MAX_SESSION_MS ? durationMs : null;
 }
 
-/** The end of a session whose time of day is known, because the player set it or it was clocked. */
+/** Which of the two times is known, because the player set it or it was clocked. */
 export type Anchor = 'start' | 'end' | undefined;
 
 export function isAnotherTimeOfDay(before: string, after: string): boolean {

@@ -4,10 +4,9 @@ import { memo, type ReactNode } from 'react';
 import type { IconName } from '@/components/Icon';
 import { RecordRow } from '@/components/RecordRow';
 import { gameTitle, VENUE_NAMES } from '@/features/ledger/logic/games';
-import { locationNameOf } from '@/features/ledger/logic/locations';
 import type { Session } from '@/features/ledger/logic/sessionSchemas';
 import type { Play } from '@/features/ledger/logic/timeline';
-import { useLedger } from '@/features/ledger/state/useLedger';
+import { useLocationName } from '@/features/ledger/state/useLedger';
 import { useToday } from '@/hooks/clock';
 import { useFormats } from '@/hooks/useFormats';
 import { dotted } from '@/text/dotted';
@@ -31,7 +30,7 @@ export const SessionRow = memo(function SessionRow({ play }: { play: Play }): Re
   const navigation = useNavigation();
   const { money, numbers, dates } = useFormats();
   const { session } = play;
-  const location = useLedger(({ locations }) => locationNameOf(locations, session.locationId));
+  const location = useLocationName(session.locationId);
   const when = dates.span(play.startMs, play.endMs, useToday());
   return (
     <RecordRow

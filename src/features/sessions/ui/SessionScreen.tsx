@@ -14,11 +14,11 @@ import {
   POKER_TYPE_NAMES,
   VENUE_NAMES,
 } from '@/features/ledger/logic/games';
-import { locationNameOf, NO_LOCATION } from '@/features/ledger/logic/locations';
+import { NO_LOCATION } from '@/features/ledger/logic/locations';
 import type { Session } from '@/features/ledger/logic/sessionSchemas';
 import { playOf } from '@/features/ledger/logic/timeline';
 import { hourlyRateOf, roiOf, totalsOf } from '@/features/ledger/logic/totals';
-import { useLedger } from '@/features/ledger/state/useLedger';
+import { useLedger, useLocationName } from '@/features/ledger/state/useLedger';
 import { useFormats } from '@/hooks/useFormats';
 import { dotted } from '@/text/dotted';
 import { toneOfResult } from '@/theme/palettes';
@@ -31,7 +31,7 @@ import { RemoveSessionButton } from './RemoveSessionButton';
 
 function SessionFacts({ session }: { session: Session }): ReactNode {
   const { money, numbers, dates } = useFormats();
-  const location = useLedger(({ locations }) => locationNameOf(locations, session.locationId));
+  const location = useLocationName(session.locationId);
   const play = playOf(session);
   const totals = totalsOf([play]);
   const finish = describeFinish(session, numbers);

@@ -24,6 +24,7 @@ export interface BreakdownRow {
 
 type Group = [Play, ...Play[]];
 
+// d3's `group` takes three times as long without a JIT.
 function groupBy<Key>(plays: Timeline, keyOf: (play: Play) => Key): Map<Key, Group> {
   const groups = new Map<Key, Group>();
   plays.forEach((play) => {

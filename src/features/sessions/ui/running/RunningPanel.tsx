@@ -7,9 +7,8 @@ import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { Aside, Caption, Text } from '@/components/Text';
 import { gameTitle } from '@/features/ledger/logic/games';
-import { locationNameOf } from '@/features/ledger/logic/locations';
 import { MAX_SESSION_MS, type RunningSession } from '@/features/ledger/logic/sessionSchemas';
-import { useLedger } from '@/features/ledger/state/useLedger';
+import { useLocationName } from '@/features/ledger/state/useLedger';
 import { riskWarning } from '@/features/limits/logic/wording';
 import { LimitBar } from '@/features/limits/ui/LimitBar';
 import { useToday } from '@/hooks/clock';
@@ -28,7 +27,7 @@ export function RunningPanel({ running }: { running: RunningSession }): ReactNod
   const formats = useFormats();
   const today = useToday();
   const openSheet = useOpenSessionSheet();
-  const location = useLedger(({ locations }) => locationNameOf(locations, running.locationId));
+  const location = useLocationName(running.locationId);
   const { elapsedMs, afterBust, length, tone } = useRunningStatus(running);
   const [isRebuying, setIsRebuying] = useState(false);
 

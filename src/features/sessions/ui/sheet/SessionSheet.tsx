@@ -1,17 +1,14 @@
 import { type ReactNode, useRef, useState } from 'react';
 
 import { FormSheet } from '@/components/form/FormSheet';
-import { useCheckedForm } from '@/components/form/useCheckedForm';
 import type { SheetHandle } from '@/components/Sheet';
 import { useLedgerStore } from '@/features/ledger/state/useLedger';
 import { BreachDialog } from '@/features/limits/ui/BreachDialog';
-import { useFormats } from '@/hooks/useFormats';
-import { useServices } from '@/hooks/useServices';
 
-import { sessionFormSchema } from '../../logic/sessionForm';
-import { initialValuesFor, type SheetTask } from '../../logic/sheetTask';
+import type { SheetTask } from '../../logic/sheetTask';
 import { RemoveSessionButton } from '../RemoveSessionButton';
 
+import { useSessionForm } from './form';
 import { PlayingNowPill } from './PlayingNowPill';
 import { SaveBar } from './SaveBar';
 import { SessionFields } from './SessionFields';
@@ -31,16 +28,11 @@ export function SessionSheet({
   task: SheetTask;
   onClosed: () => void;
 }): ReactNode {
-  const { money } = useFormats();
-  const { now } = useServices();
   // As it was on opening, so that the chips do not reshuffle under a sheet that is closing.
   const [ledger] = useState(useLedgerStore().current);
   const sheet = useRef<SheetHandle>(null);
 
-  const form = useCheckedForm(
-    () => initialValuesFor(task, ledger, money, now()),
-    () => sessionFormSchema(money, now()),
-  );
+  const form = useSessionForm(task, ledger);
   const close: SheetHandle['close'] = (toast) => sheet.current?.close(toast);
   const { write, submit, question } = useSessionSave(form, task, close);
 

@@ -1,15 +1,12 @@
 import { memo, type ReactNode, Suspense, use } from 'react';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 
-import { useCheckedForm } from '@/components/form/useCheckedForm';
 import { useLedgerStore } from '@/features/ledger/state/useLedger';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
-import { useFormats } from '@/hooks/useFormats';
-import { useServices } from '@/hooks/useServices';
 
-import { sessionFormSchema } from '../../logic/sessionForm';
-import { initialValuesFor, type SheetTask } from '../../logic/sheetTask';
+import type { SheetTask } from '../../logic/sheetTask';
 
+import { useSessionForm } from './form';
 import { SessionFields } from './SessionFields';
 
 const TASK: SheetTask = { kind: 'new' };
@@ -17,12 +14,7 @@ const NEVER = new Promise<null>(() => undefined);
 
 function UnseenForm(): ReactNode {
   const ledger = useLedgerStore().current();
-  const { money } = useFormats();
-  const { now } = useServices();
-  const form = useCheckedForm(
-    () => initialValuesFor(TASK, ledger, money, now()),
-    () => sessionFormSchema(money, now()),
-  );
+  const form = useSessionForm(TASK, ledger);
   return (
     <ScrollView>
       <SessionFields form={form} task={TASK} ledger={ledger} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { insidePanel } from '@/components/Panel';
@@ -37,17 +37,11 @@ export function ProfitChart({ plays, axis, height, fromMs, header }: Props): Rea
   // A choice holds for the sessions it was made on, so a new filter or a save clears it.
   const [choice, setChoice] = useState<{ plays: Timeline; point?: number }>();
   const point = choice?.plays === plays ? choice.point : undefined;
-  const choose = useCallback(
-    (next?: number) =>
-      setChoice((last) =>
-        last?.plays === plays && last.point === next ? last : { plays, point: next },
-      ),
-    [plays],
-  );
-  const chooseAt = useCallback(
-    (pixel: number) => choose(nearestPoint(trend, x.invert(pixel))),
-    [choose, trend, x],
-  );
+  const choose = (next?: number): void =>
+    setChoice((last) =>
+      last?.plays === plays && last.point === next ? last : { plays, point: next },
+    );
+  const chooseAt = (pixel: number): void => choose(nearestPoint(trend, x.invert(pixel)));
 
   const play = plays[(point ?? 0) - 1];
   const mark =
