@@ -33,7 +33,9 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => setToast(undefined), toast.tone ? WARNING_MS : PLAIN_MS);
+    // A newer toast may be waiting to render when this one's time runs out.
+    const expire = (): void => setToast((current) => (current === toast ? undefined : current));
+    const timer = setTimeout(expire, toast.tone ? WARNING_MS : PLAIN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
